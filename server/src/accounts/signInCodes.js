@@ -1,0 +1,54 @@
+import { SIGN_IN_CODE_LENGTH } from '@tillsight/core/fields';
+import { MINUTE_MS } from '@tillsight/core/limits';
+import { wakeJob } from '../delivery/wakeJob.js';
+import { conflict } from '../errors.js';
+import { keyedHash, randomText } from '../secrets.js';
+import { limitedTry } from './limits.js';
+
+export const CODE_MINUTES = 10;
+const MAX_TRIES = 5;
+
+export const WRONG_CODE = 'That code is wrong or has expired.';
+
+const hashOf = (config, ownerId, code) => keyedHash(config, `sign-in-code:${ownerId}`, code);
+
+/** Runs the same statements whether or not the account exists, so that neither the reply nor its speed tells. */
+export async function requestCode({ clock, db, limits, mailer }, email, address) {
+  if (!mailer) throw conflict('mail_off', 'This server has no mail settings, so it can’t send a code.');
+  await limits.codesByAddress.use(address);
+  await limits.codesByEmail.use(email);
+  await db.transaction(async (transaction) => {
+    await db.select(
+      `INSERT INTO sign_in_codes (owner_id, tries, expires_at, mail_due_at)
+       SELECT id, 0, $expiresAt, $now FROM owners WHERE email = $email
+       ON CONFLICT (owner_id) DO UPDATE SET code_hash = NULL, tries = 0, expires_at = $expiresAt, mail_due_at = $now`,
+      { email, now: new Date(clock.now()), expiresAt: new Date(clock.now() + CODE_MINUTES * MINUTE_MS) },
+      transaction,
+    );
+    await wakeJob(db, 'codes', { transaction });
+  });
+}
+
+/** Makes the code only as it is mailed, so that it is never stored in the clear. */
+export async function issueCode({ config, db }, ownerId) {
+  const code = randomText('0123456789', SIGN_IN_CODE_LENGTH);
+  await db.SignInCode.update({ codeHash: hashOf(config, ownerId, code) }, { where: { ownerId } });
+  return code;
+}
+
+/** Uses a code up and gives its owner's id, or throws `refusal`. */
+export const redeemCode = ({ config, clock, db, limits }, email, code, refusal) =>
+  limitedTry([[limits.codeGuessesByEmail, email]], async () => {
+    const [pending] = await db.select(
+      `UPDATE sign_in_codes SET tries = tries + 1 FROM owners
+       WHERE owners.id = owner_id AND email = $email AND tries < ${MAX_TRIES} AND expires_at > $now RETURNING owner_id`,
+      { email, now: new Date(clock.now()) },
+    );
+    const ownerId = pending?.ownerId;
+    if (
+      ownerId &&
+      (await db.SignInCode.destroy({ where: { ownerId, codeHash: hashOf(config, ownerId, code) } }))
+    )
+      return ownerId;
+    throw refusal;
+  });

@@ -1,0 +1,66 @@
+import { once, setMaxListeners } from 'node:events';
+import http from 'node:http';
+import { fileURLToPath } from 'node:url';
+import { checkPushChannel } from '@tillsight/core/pushChannel';
+import { createAccountLimits } from './accounts/limits.js';
+import { connectDatabase } from './db/connect.js';
+import { migrate } from './db/migrate.js';
+import { createFeed } from './delivery/feed.js';
+import { createJobs } from './delivery/jobs.js';
+import { createMailer } from './delivery/mail/mailer.js';
+import { createApp } from './http/createApp.js';
+import { createGate } from './intake/gate.js';
+import { createIntakeQueue } from './intake/queue.js';
+import { createLog } from './log.js';
+
+const WEB_ROOT = fileURLToPath(new URL('../../app/dist', import.meta.url));
+
+/** Migrates the database, starts the workers and listens. Gives `{ url, runDueJobs, close }`. */
+export async function createServer({
+  config,
+  clock = Date,
+  pushChannel,
+  extraRoutes = [],
+  webRoot = WEB_ROOT,
+  log = createLog(config),
+}) {
+  checkPushChannel(pushChannel, 'server');
+  const stop = new AbortController();
+  setMaxListeners(0, stop.signal);
+
+  // What every part of the server is handed.
+  const context = { config, clock, log, pushChannel, stopping: stop.signal, db: connectDatabase(config) };
+  context.mailer = createMailer(context);
+  context.limits = createAccountLimits(context);
+  context.gate = createGate(context);
+  context.intake = createIntakeQueue(context);
+  const jobs = createJobs(context);
+  await migrate(context.db, jobs.workerOptions);
+  context.feed = createFeed(context);
+
+  // Longer than proxies keep an idle connection, so that none is closed just as they reuse it.
+  const server = http.createServer(
+    { keepAliveTimeout: 75_000 },
+    createApp(context, { extraRoutes, webRoot }),
+  );
+  context.feed.attach(server);
+  await once(server.listen(config.port, config.host), 'listening');
+  const url = `http://${['0.0.0.0', '::', '::1'].includes(config.host) ? 'localhost' : config.host}:${server.address().port}`;
+  context.publicUrl = config.publicUrl ?? url;
+  if (context.mailer && !config.publicUrl) log.warn(`PUBLIC_URL is not set, so links in mail lead to ${url}`);
+  await jobs.start();
+
+  return {
+    url,
+    runDueJobs: jobs.runDue,
+
+    /** Finishes the requests and jobs in hand. */
+    async close() {
+      stop.abort();
+      const sweep = setInterval(() => server.closeIdleConnections(), 100);
+      await Promise.all([context.feed.close(), jobs.stop()]);
+      clearInterval(sweep);
+      await context.db.sequelize.close();
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import { promisify } from 'node:util';
+import express from 'express';
+import { firstIssue, notJson, tooLarge } from '../errors.js';
+import { identifyCaller } from './access.js';
+
+function parse(schema, input) {
+  const { data, error } = schema.safeParse(input);
+  if (error) throw firstIssue(error);
+  return data;
+}
+
+function bodyReader(maxBodyKb) {
+  // Tills don't all name the content type, and nothing else is taken here.
+  const read = promisify(express.json({ limit: `${maxBodyKb}kb`, type: () => true, strict: false }));
+  const limit = maxBodyKb < 1024 ? `${maxBodyKb} KB` : `${maxBodyKb / 1024} MB`;
+  return async (request, response) => {
+    await read(request, response).catch((error) => {
+      throw error.status === 413 ? tooLarge(`Send at most ${limit} in one request.`) : notJson();
+    });
+    return request.body;
+  };
+}
+
+/** A signal for a request that waits: it fires when the caller goes away or the server stops. */
+function untilGone({ stopping }, response) {
+  const gone = new AbortController();
+  const abort = () => gone.abort();
+  stopping.addEventListener('abort', abort, { signal: gone.signal });
+  response.once('close', abort);
+  if (stopping.aborted || response.closed) abort();
+  return gone.signal;
+}
+
+const withoutBlanks = (query) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
+/**
+ * Serves routes, each `{ route: 'GET /path', summary, access?, query?, body?, status?, handle }`.
+ * The caller is checked first and the input next. What `handle(context, request)` returns is sent as JSON.
+ */
+export function mountRoutes(app, context, routes) {
+  for (const { route, access, query, body, status = 200, maxBodyKb = 64, handle } of routes) {
+    const [method, path] = route.split(' ');
+    const readBody = bodyReader(maxBodyKb);
+    app[method.toLowerCase()](path, async (request, response) => {
+      response.setHeader('Cache-Control', 'no-store');
+      const result = await handle(context, {
+        ...(await identifyCaller(context, access, request)),
+        params: request.params,
+        query: query && parse(query, withoutBlanks(request.query)),
+        body: body && parse(body, (await readBody(request, response)) ?? {}),
+        readBody: () => readBody(request, response),
+        untilGone: () => untilGone(context, response),
+        response,
+      });
+      if (response.headersSent) return;
+      // The app counts durations and deadlines by this, since a tablet's clock may be wrong.
+      response.setHeader('X-Server-Time', context.clock.now());
+      response.status(status).json(result);
+    });
+  }
+}

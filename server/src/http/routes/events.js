@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { awaitDecision } from '../../alerts/decisions.js';
+import { tooLarge } from '../../errors.js';
+import { eventsBody, MAX_BATCH } from '../../intake/eventSchemas.js';
+import { inSlices } from '../../intake/inSlices.js';
+import { readEvent } from '../../intake/readEvent.js';
+
+async function takeEvents({ intake }, { till, readBody }) {
+  const sent = await readBody().catch(async (error) => {
+    // Logged like any rejected event, so that the owner learns of it.
+    await intake.submit(till, [{ id: null, type: null, error }]);
+    throw error;
+  });
+  if (!Array.isArray(sent)) {
+    const [result] = await intake.submit(till, [readEvent(sent)]);
+    if (result.error) throw result.error;
+    return result;
+  }
+  if (sent.length > MAX_BATCH) throw tooLarge(`Send at most ${MAX_BATCH} events in one request.`);
+  return { results: await intake.submit(till, await inSlices(sent, readEvent)) };
+}
+
+export const eventRoutes = [
+  {
+    route: 'POST /events',
+    summary: 'Send one event, or an array of them',
+    access: 'till',
+    // Each event is checked by itself, so that an invalid one doesn't refuse the rest.
+    documentedBody: eventsBody,
+    maxBodyKb: 5 * 1024,
+    handle: takeEvents,
+  },
+  {
+    route: 'GET /events/:eventId/decision',
+    summary: 'Wait for the owner’s answer to a discount request',
+    access: 'till',
+    query: z.object({ wait: z.coerce.number('Wait from 0 to 25 seconds.').min(0).max(25).default(0) }),
+    handle: (context, { till, params, query, untilGone }) =>
+      awaitDecision(context, till, params.eventId, { waitSeconds: query.wait, signal: untilGone() }),
+  },
+];

@@ -1,0 +1,65 @@
+import { ConnectionError } from 'sequelize';
+import { wakeJob } from '../delivery/wakeJob.js';
+import { badLinkCode, unavailable } from '../errors.js';
+import { calendarOf } from '../ledger/calendar.js';
+import { fileEvents } from './filing/fileEvents.js';
+import { startFiling } from './filing/filing.js';
+import { logProblems, noteArrival } from './linkHealth.js';
+import { sortOut } from './sortOut.js';
+
+async function lockRestaurants(db, transaction, ids, waitForLocks) {
+  const rows = await db.select(
+    `SELECT r.id, owner_id, time_zone, day_start_hour, link_code_hash, last_address, last_event_at, sent_types,
+       till_clock, unread_alerts, last_alert_seq, silence_due_at
+     FROM restaurants r WHERE id = ANY($ids::uuid[]) ORDER BY id FOR NO KEY UPDATE ${waitForLocks ? '' : 'SKIP LOCKED'}`,
+    { ids },
+    transaction,
+  );
+  return new Map(rows.map((row) => [row.id, { ...row, calendar: calendarOf(row) }]));
+}
+
+const resultOf = ({ id, status, error }) => (error ? { id, status, error } : { id, status });
+
+/**
+ * Stores the events of several requests in one transaction, and tells the owners once it has committed.
+ * Gives each request `{ results }` or `{ error }`, or neither when its restaurant was locked and skipped.
+ */
+export async function commitRequests(context, requests, { waitForLocks }) {
+  const { db, feed } = context;
+
+  async function store(transaction) {
+    const ids = requests.map(({ till }) => till.restaurantId);
+    const restaurants = await lockRestaurants(db, transaction, ids, waitForLocks);
+    const filing = startFiling(context, transaction);
+    const entries = requests.map(({ till, items }) => ({
+      till,
+      items,
+      restaurant: restaurants.get(till.restaurantId),
+    }));
+    const admitted = entries.filter(({ till, restaurant }) => restaurant?.linkCodeHash === till.codeHash);
+
+    const verdictsByEntry = await sortOut(filing, admitted);
+    for (const [entry, verdicts] of verdictsByEntry) noteArrival(filing, entry, verdicts);
+    const verdicts = [...verdictsByEntry.values()].flat();
+    await logProblems(filing, verdicts);
+    await fileEvents(
+      filing,
+      verdicts.flatMap(({ fresh }) => fresh ?? []),
+    );
+    if (filing.hasPushDue) await wakeJob(db, 'push', { transaction });
+
+    const news = verdicts.filter(({ status, isReused }) => status !== 'duplicate' || isReused);
+    const outcomes = entries.map((entry) => {
+      if (verdictsByEntry.has(entry)) return { results: verdictsByEntry.get(entry).map(resultOf) };
+      return entry.restaurant || waitForLocks ? { error: badLinkCode() } : {};
+    });
+    return { outcomes, changed: new Set(news.map(({ restaurant }) => restaurant)) };
+  }
+
+  const { outcomes, changed } = await db.transaction(store).catch((error) => {
+    // With no connection to be had, trying the requests one by one would only keep them waiting.
+    throw error instanceof ConnectionError ? unavailable() : error;
+  });
+  feed.changed(...changed);
+  return outcomes;
+}

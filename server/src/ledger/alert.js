@@ -1,0 +1,47 @@
+import { MINUTE_MS } from '@tillsight/core/limits';
+import { decimal, ZERO } from '@tillsight/core/money';
+import { cashTaken, finalBill } from './bill.js';
+
+const BILL_ALERT_TYPES = new Set(['bill_deleted', 'discount_requested', 'dish_removed']);
+const JUST_BEFORE_MS = 5 * MINUTE_MS;
+
+function flagsOf(step, index, payments) {
+  if (payments[0]?.index < index) return ['after_payment'];
+  const next = payments[0]?.step;
+  const isBeforeCash =
+    next && next.event.at - step.event.at <= JUST_BEFORE_MS && cashTaken(next.after).gt(ZERO);
+  return isBeforeCash ? ['before_cash_payment'] : [];
+}
+
+/** The facts of each alert on a bill, as `{ event, amount, details, billTotal }`. */
+export function billAlerts(steps) {
+  const bill = finalBill(steps);
+  const numbered = steps.map((step, index) => ({ step, index }));
+  const payments = numbered.filter(({ step }) => step.event.type === 'bill_paid');
+  return numbered
+    .filter(({ step }) => BILL_ALERT_TYPES.has(step.event.type))
+    .map(({ step, index }) => {
+      const { event, after } = step;
+      const { billNumber, reason, percent, dishName, qty, amount } = event.data;
+      return {
+        event,
+        amount: event.type === 'bill_deleted' ? after.total : amount,
+        billTotal: (after ?? bill)?.total,
+        details: {
+          billNumber: billNumber ?? bill?.number,
+          tableId: after?.tableId ?? bill?.tableId,
+          flags: flagsOf(step, index, payments),
+          reason,
+          percent,
+          dishName,
+          qty,
+        },
+      };
+    });
+}
+
+export function writeOffAlert(event, costPrice) {
+  const { qty, productName, reason, amount } = event.data;
+  const derivedAmount = costPrice == null ? null : decimal(qty).times(costPrice).round(2);
+  return { event, amount: amount ?? derivedAmount, details: { qty, productName, reason, flags: [] } };
+}

@@ -1,0 +1,3 @@
+import { runServer } from './runServer.js';
+
+await runServer();

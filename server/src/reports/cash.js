@@ -1,0 +1,108 @@
+import { amountText, decimal, sum } from '@tillsight/core/money';
+import { kindsSent } from '../restaurants/view.js';
+import { allOf, cursorValue, keysetPage, pageQuery } from './paging.js';
+
+const sendsMovements = (restaurant) => kindsSent(restaurant).cashMovements;
+
+function present(restaurant, { id, registerId, at, amount, counted, staffName, ...report }) {
+  // With no movements from the till there is nothing to expect of a count, and a difference would be a false one.
+  const expected = sendsMovements(restaurant) ? report.expected : null;
+  return {
+    id,
+    registerId,
+    occurredAt: restaurant.calendar.timeText(at),
+    amount: amountText(amount),
+    counted,
+    staffName,
+    expected: amountText(expected),
+    difference: expected === null ? null : amountText(decimal(amount).minus(expected)),
+  };
+}
+
+const LAST_REPORTS = `cash_states s JOIN cash_reports r ON (r.id, r.restaurant_id) = (s.report_id, s.restaurant_id)
+  WHERE s.restaurant_id = $restaurantId`;
+
+const CASH_TAKINGS = `SELECT coalesce(sum(amount), 0) FROM daily_tallies
+  WHERE restaurant_id = $restaurantId AND dimension = 'method' AND key = 'cash'`;
+
+async function cashSalesAfter(restaurant, at) {
+  const [{ amount }] = await restaurant.select(
+    `SELECT coalesce(sum(cash_taken), 0) + (${CASH_TAKINGS} AND date > $date) AS amount FROM bills
+     WHERE restaurant_id = $restaurantId AND date = $date AND listed_at > $at AND status = 'paid'`,
+    { date: restaurant.calendar.dayOf(at), at: new Date(at) },
+  );
+  return amountText(amount);
+}
+
+/** The registers now. `cashSalesSince` is given only for a till that reports balances and no movements. */
+export async function cashNow(restaurant) {
+  const rows = await restaurant.select(
+    `SELECT r.*, s.amount AS balance FROM ${LAST_REPORTS} ORDER BY s.register_id <> 'main', s.register_id`,
+  );
+  if (rows.length === 0) return { cash: null, registers: [], cashSalesSince: null };
+  return {
+    cash: amountText(sum(rows.map(({ balance }) => balance))),
+    registers: rows.map((row) => ({
+      id: row.registerId,
+      amount: amountText(row.balance),
+      movedSince: amountText(row.movedAfter),
+      lastReport: present(restaurant, row),
+    })),
+    cashSalesSince: sendsMovements(restaurant)
+      ? null
+      : await cashSalesAfter(restaurant, Math.max(...rows.map(({ at }) => at))),
+  };
+}
+
+const MOST_COUNTS = 200;
+
+export async function cashCountsOn(restaurant, date) {
+  const rows = await restaurant.select(
+    `SELECT * FROM cash_reports WHERE restaurant_id = $restaurantId AND date = $date AND counted
+     ORDER BY at DESC, id LIMIT ${MOST_COUNTS}`,
+    { date },
+  );
+  return rows.map((row) => present(restaurant, row));
+}
+
+export async function cashReport(restaurant, { date = restaurant.today }) {
+  const [now, counts, [{ takings }]] = await Promise.all([
+    cashNow(restaurant),
+    cashCountsOn(restaurant, date),
+    restaurant.select(`SELECT (${CASH_TAKINGS} AND date = $date) AS takings`, { date }),
+  ]);
+  return { date, ...now, counts, cashTakings: amountText(takings) };
+}
+
+export const movementPage = pageQuery(cursorValue.instant, cursorValue.text);
+
+/** A register's movements since its last report, newest first. */
+export async function listMovements(restaurant, { registerId, withoutSales, limit, cursor }) {
+  const where = allOf(
+    "(restaurant_id, kind, record_id) = ($restaurantId, 'register', $registerId) AND type = 'cash_moved'",
+    `at > (SELECT r.at FROM ${LAST_REPORTS} AND s.register_id = $registerId)`,
+    withoutSales && "data->>'kind' IS DISTINCT FROM 'sale'",
+    cursor && '(at, id) < ($at, $id)',
+  );
+  const rows = await restaurant.select(
+    `SELECT id, at, data FROM events WHERE ${where} ORDER BY at DESC, id DESC LIMIT ${limit + 1}`,
+    {
+      registerId,
+      at: cursor?.[0],
+      id: cursor?.[1],
+    },
+  );
+  return keysetPage(
+    rows,
+    limit,
+    ({ at, id }) => [at, id],
+    ({ id, at, data }) => ({
+      id,
+      occurredAt: restaurant.calendar.timeText(at),
+      amount: amountText(data.amount),
+      kind: data.kind ?? 'other',
+      staffName: data.staffName ?? null,
+      reason: data.reason ?? null,
+    }),
+  );
+}

@@ -1,0 +1,58 @@
+// Where money leaks. Each measure is one list of entries, and its total, the staff's counts and the list that an
+// owner opens are all read from it, so that they agree.
+import { amountText } from '@tillsight/core/money';
+import { allOf, cursorValue, keysetPage, pageQuery } from './paging.js';
+
+const billOf = (alias, column) => `LEFT JOIN LATERAL (
+  SELECT number, waiter_name FROM bills WHERE (id, restaurant_id) = (${alias}.${column}, ${alias}.restaurant_id)) b ON true`;
+
+const ENTRY_COLUMNS =
+  'restaurant_id, date, at, id, amount, subject, staff_name, waiter_name, bill_id, alert_id';
+
+const ENTRIES = {
+  deletions: `SELECT restaurant_id, date, listed_at, id, total, number, NULL, waiter_name, id, NULL
+    FROM bills WHERE status = 'deleted' AND merged_into_id IS NULL`,
+  removedDishes: `SELECT restaurant_id, date, occurred_at, event_id, amount, details->>'dishName', staff_name, waiter_name, ref_id, a.id
+    FROM alerts a ${billOf('a', 'ref_id')} WHERE type = 'dish_removed'`,
+  discounts: `SELECT restaurant_id, date, listed_at, id, abs(discount_total), number, NULL, waiter_name, id, NULL
+    FROM bills WHERE status = 'paid' AND discount_total <> 0`,
+  refunds: `SELECT restaurant_id, date, at, id, amount, number, staff_name, waiter_name, bill_id, NULL
+    FROM refunds r ${billOf('r', 'bill_id')} WHERE NOT voided`,
+  writeOffs: `SELECT a.restaurant_id, date, occurred_at, event_id, amount, coalesce(details->>'productName', p.name), staff_name, NULL, NULL, a.id
+    FROM alerts a LEFT JOIN products p ON (p.id, p.restaurant_id) = (a.ref_id, a.restaurant_id) WHERE type = 'write_off'`,
+  // With no movements from the till, a lower count is no shortfall.
+  cashShortfalls: `SELECT restaurant_id, date, at, id, expected - amount, register_id, staff_name, NULL, NULL, NULL
+    FROM cash_reports WHERE counted AND amount < expected
+      AND (SELECT sent_types ? 'cash_moved' FROM restaurants WHERE id = $restaurantId)`,
+};
+
+export const LOSS_MEASURES = Object.keys(ENTRIES);
+
+/** SQL for one measure's entries from `$from` to `$to`. */
+export const lossEntries = (measure) =>
+  `(${ENTRIES[measure]}) AS entries(${ENTRY_COLUMNS}) WHERE restaurant_id = $restaurantId AND date BETWEEN $from AND $to`;
+
+export async function lossTotal(restaurant, measure, { from, to }) {
+  const [{ amount, ...counts }] = await restaurant.select(
+    `SELECT coalesce(sum(amount), 0) AS amount, count(*)::integer, (count(*) - count(amount))::integer AS unpriced
+     FROM ${lossEntries(measure)}`,
+    { from, to },
+  );
+  return { amount: amountText(amount), ...counts };
+}
+
+export const lossPage = pageQuery(cursorValue.instant, cursorValue.text);
+
+export async function listLosses(restaurant, { measure, from, to, waiter, limit, cursor }) {
+  const rows = await restaurant.select(
+    `SELECT * FROM ${allOf(lossEntries(measure), waiter && 'lower(waiter_name) = lower($waiter)', cursor && '(at, id) < ($at, $id)')}
+     ORDER BY date DESC, at DESC, id DESC LIMIT ${limit + 1}`,
+    { from, to, waiter, at: cursor?.[0], id: cursor?.[1] },
+  );
+  const present = ({ restaurantId, at, amount, ...entry }) => ({
+    ...entry,
+    at: restaurant.calendar.timeText(at),
+    amount: amountText(amount),
+  });
+  return keysetPage(rows, limit, ({ at, id }) => [at, id], present);
+}

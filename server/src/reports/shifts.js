@@ -1,0 +1,75 @@
+import { amountText } from '@tillsight/core/money';
+import { addToDate } from '@tillsight/core/periods';
+import { LONGEST_SHIFT_MS, shiftStatus } from '../ledger/shift.js';
+import { allOf, cursorValue, keysetPage, pageQuery } from './paging.js';
+
+/** How many are on duty in each role, the largest group first. */
+export const rolesOnDuty = (restaurant) =>
+  restaurant.select(
+    `SELECT lower(role) AS role, count(*)::integer FROM shifts
+     WHERE restaurant_id = $restaurantId AND end_at IS NULL AND start_at >= $since GROUP BY 1 ORDER BY 2 DESC, 1`,
+    { since: new Date(restaurant.now - LONGEST_SHIFT_MS) },
+  );
+
+/** Whether the till reported shifts around an instant, and yet none of this person's covers it. */
+export async function wasOffTheClock(restaurant, staffName, at) {
+  const [{ isCovered }] = await restaurant.select(
+    `SELECT bool_or(lower(staff_name) = lower($staffName) AND start_at <= $at AND (end_at IS NULL OR end_at >= $at)) AS is_covered
+     FROM shifts WHERE restaurant_id = $restaurantId AND start_at BETWEEN $at::timestamptz - interval '7 days' AND $at::timestamptz + interval '1 day'`,
+    { staffName, at: new Date(at) },
+  );
+  return isCovered === false;
+}
+
+// The bills that each person's name is on, paid during their shift.
+async function salesByShift(restaurant, shifts) {
+  if (shifts.length === 0) return new Map();
+  const rows = await restaurant.select(
+    `WITH paid AS MATERIALIZED (
+       SELECT lower(waiter_name) AS name, closed_at, total FROM bills
+       WHERE restaurant_id = $restaurantId AND status = 'paid' AND date >= $since)
+     SELECT s.id, sum(total) AS sales, count(*)::integer AS paid_bills
+     FROM shifts s JOIN paid ON name = lower(staff_name) AND closed_at BETWEEN start_at AND coalesce(end_at, 'infinity')
+     WHERE restaurant_id = $restaurantId AND id = ANY($ids) GROUP BY s.id`,
+    {
+      ids: shifts.map(({ id }) => id),
+      since: restaurant.calendar.dayOf(Math.min(...shifts.map(({ startAt }) => startAt))),
+    },
+  );
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+const SHOWN = { open: 'end_at IS NULL', finished: '(end_at >= $dayStart AND end_at < $dayEnd)' };
+
+export const shiftPage = pageQuery(cursorValue.instant, cursorValue.text);
+
+/** Open shifts and those finished today, the latest clock-in first. */
+export async function listShifts(restaurant, { status, limit, cursor }) {
+  const { calendar, now, today } = restaurant;
+  const shown = status ? SHOWN[status] : `(${SHOWN.open} OR ${SHOWN.finished})`;
+  // Read first and sorted after: these are few, but a scan in sorted order would pass over all of history.
+  const rows = await restaurant.select(
+    `WITH shown AS MATERIALIZED (
+       SELECT * FROM shifts WHERE ${allOf('restaurant_id = $restaurantId', shown, cursor && '(start_at, id) < ($startAt, $id)')})
+     SELECT * FROM shown ORDER BY start_at DESC, id DESC LIMIT ${limit + 1}`,
+    {
+      dayStart: new Date(calendar.startOfDay(today)),
+      dayEnd: new Date(calendar.startOfDay(addToDate(today, 1))),
+      startAt: cursor?.[0],
+      id: cursor?.[1],
+    },
+  );
+  const hasKnownEnd = (shift) => shiftStatus(shift, now) !== 'no_clock_out';
+  const sales = await salesByShift(restaurant, rows.filter(hasKnownEnd));
+  const present = (shift) => ({
+    id: shift.id,
+    staffName: shift.staffName,
+    role: shift.role,
+    status: shiftStatus(shift, now),
+    startAt: calendar.timeText(shift.startAt),
+    endAt: calendar.timeText(shift.endAt),
+    sales: hasKnownEnd(shift) ? amountText(sales.get(shift.id)?.sales ?? 0) : null,
+    paidBills: sales.get(shift.id)?.paidBills ?? 0,
+  });
+  return keysetPage(rows, limit, ({ startAt, id }) => [startAt, id], present);
+}
