@@ -12,18 +12,16 @@ dayjs.extend(timezone);
 const twoDigits = (number) => String(number).padStart(2, '0');
 const dateOfWall = (wallMs) => new Date(wallMs).toISOString().slice(0, 10);
 
-/** Gives a zone's offset at an instant. Intl is slow, so it is asked once for a day on which clocks don't change. */
+// Clocks only ever change on a quarter hour.
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+
+/** Gives a zone's offset at an instant. dayjs is slow at this, so it is asked once for a day with no clock change. */
 const offsetsOf = memoize((timeZone) => {
-  const format = new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' });
-  const exactOffset = (ms) => {
-    const [, sign = '+', hours = 0, minutes = 0] = /GMT(?:([+-])(\d\d):(\d\d))?/.exec(format.format(ms));
-    return Number(`${sign}1`) * (hours * HOUR_MS + minutes * MINUTE_MS);
-  };
-  const atMidnight = new LRUCache({ max: 128, memoMethod: (day) => exactOffset(day * DAY_MS) });
+  const known = new LRUCache({ max: 512, memoMethod: (ms) => dayjs(ms).tz(timeZone).utcOffset() * MINUTE_MS });
   return (ms) => {
-    const day = Math.floor(ms / DAY_MS);
-    const offset = atMidnight.memo(day);
-    return offset === atMidnight.memo(day + 1) ? offset : exactOffset(ms);
+    const midnight = ms - (ms % DAY_MS);
+    const offset = known.memo(midnight);
+    return offset === known.memo(midnight + DAY_MS) ? offset : known.memo(ms - (ms % QUARTER_HOUR_MS));
   };
 });
 
@@ -39,7 +37,7 @@ export const calendarOf = memoize(
       return wallMs - (offsets.find((offset) => offsetAt(wallMs - offset) === offset) ?? offsets[0]);
     }
 
-    const atHour = (date, hour) => dayjs.tz(`${date} ${twoDigits(hour)}:00`, timeZone).valueOf();
+    const atHour = (date, hour) => instantOfWall(dayjs.utc(date).hour(hour).valueOf());
 
     return {
       atHour,

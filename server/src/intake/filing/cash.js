@@ -46,7 +46,8 @@ export async function fileRegisters(filing, records) {
 
   runs.forEach(({ restaurant, id: registerId, reports, movements, lastAt, until }, index) => {
     const place = { restaurantId: restaurant.id, registerId };
-    const settled = applyMovements(reports, inOrder([...storedMovements[index], ...movements]));
+    const allMovements = inOrder([...storedMovements[index], ...movements]);
+    const settled = applyMovements(reports, allMovements);
     for (const report of settled)
       filing.add(SAVE_REPORT, { ...report, ...place, date: restaurant.calendar.dayOf(report.at) });
     const latest = until ? null : settled.at(-1);
@@ -55,7 +56,7 @@ export async function fileRegisters(filing, records) {
         ...place,
         amount: balanceAfter(latest),
         reportId: latest.id,
-        updatedAt: lastAt,
+        updatedAt: Math.max(lastAt, allMovements.at(-1)?.at ?? 0),
       });
   });
 }
