@@ -1,5 +1,4 @@
 import { once, setMaxListeners } from 'node:events';
-import http from 'node:http';
 import { fileURLToPath } from 'node:url';
 import { checkPushChannel } from '@tillsight/core/pushChannel';
 import { createAccountLimits } from './accounts/limits.js';
@@ -9,6 +8,7 @@ import { createFeed } from './delivery/feed.js';
 import { createJobs } from './delivery/jobs.js';
 import { createMailer } from './delivery/mail/mailer.js';
 import { createApp } from './http/createApp.js';
+import { createHttpServer } from './http/createHttpServer.js';
 import { createGate } from './intake/gate.js';
 import { createIntakeQueue } from './intake/queue.js';
 import { createLog } from './log.js';
@@ -38,11 +38,7 @@ export async function createServer({
   await migrate(context.db, jobs.workerOptions);
   context.feed = createFeed(context);
 
-  // Longer than proxies keep an idle connection, so that none is closed just as they reuse it.
-  const server = http.createServer(
-    { keepAliveTimeout: 75_000 },
-    createApp(context, { extraRoutes, webRoot }),
-  );
+  const server = createHttpServer(createApp(context, { extraRoutes, webRoot }));
   context.feed.attach(server);
   await once(server.listen(config.port, config.host), 'listening');
   const url = `http://${['0.0.0.0', '::', '::1'].includes(config.host) ? 'localhost' : config.host}:${server.address().port}`;

@@ -36,7 +36,8 @@ export function createApp(context, { extraRoutes, webRoot }) {
   const { config, log } = context;
   const app = express();
   app.set('trust proxy', config.trustProxy);
-  app.use(logRequests(log), helmet({ contentSecurityPolicy: { directives: CONTENT_POLICY } }), compression());
+  app.use(logRequests(log), helmet({ contentSecurityPolicy: { directives: CONTENT_POLICY } }));
+  app.get(/^/, compression());
   if (config.allowedOrigins.length)
     app.use(cors({ origin: config.allowedOrigins, exposedHeaders: ['ETag', 'X-Server-Time'] }));
   mountRoutes(app, context, [...routes, openApiRoute(routes), ...extraRoutes]);

@@ -56,7 +56,13 @@ export function mountRoutes(app, context, routes) {
       if (response.headersSent) return;
       // The app counts durations and deadlines by this, since a tablet's clock may be wrong.
       response.setHeader('X-Server-Time', context.clock.now());
-      response.status(status).json(result);
+      // Only a read is worth an ETag.
+      if (method === 'GET') response.json(result);
+      else
+        response
+          .status(status)
+          .setHeader('Content-Type', 'application/json')
+          .end(status === 204 ? '' : JSON.stringify(result));
     });
   }
 }

@@ -11,6 +11,11 @@ const WRONG_CODE_WINDOW_MS = 10 * MINUTE_MS;
 export function createGate({ config, clock, db }) {
   const requests = new RateLimiterMemory({ points: config.eventRequestsPerMinute, duration: 60 });
   const wrongCodesByAddress = new LRUCache({ max: 10_000, memoMethod: () => new Map() });
+  const hashes = new LRUCache({
+    maxSize: 1_000_000,
+    sizeCalculation: (_hash, code) => code.length,
+    memoMethod: (code) => linkCodeHash(config, code),
+  });
   // Only a hint at which restaurant to lock. Whoever acts on a code checks it against the database again.
   const restaurantIdByCode = new LRUCache({ max: 100_000 });
 
@@ -37,7 +42,7 @@ export function createGate({ config, clock, db }) {
   return {
     async admit(code, address) {
       if (!code) throw badLinkCode();
-      const codeHash = linkCodeHash(config, code);
+      const codeHash = hashes.memo(code);
       const restaurantId = await identify(codeHash, address);
       await requests.consume(codeHash).catch(({ msBeforeNext }) => {
         throw tooMany('requests with this link code', msBeforeNext);

@@ -5,6 +5,8 @@ import { commitRequests } from './commit.js';
 // another process, goes alone in a lane of its own so that it holds nobody up.
 const LANES = { shared: 2, alone: 4 };
 const SMALL_REQUEST = 20;
+// A transaction costs as much as several events, so a second one starts only when enough are waiting for it.
+const WORTH_ANOTHER_TRANSACTION = 12;
 const MAX_SHARED_EVENTS = 500;
 const MAX_WAITING_EVENTS = 50_000;
 
@@ -54,6 +56,7 @@ export function createIntakeQueue(context) {
   function startWhatCan() {
     for (const lane of Object.keys(LANES)) {
       while (running[lane] < LANES[lane]) {
+        if (lane === 'shared' && running.shared > 0 && waiting.length < WORTH_ANOTHER_TRANSACTION) break;
         const requests = takeFor(lane);
         if (requests.length === 0) break;
         run(lane, requests);

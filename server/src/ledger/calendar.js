@@ -17,7 +17,10 @@ const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
 /** Gives a zone's offset at an instant. dayjs is slow at this, so it is asked once for a day with no clock change. */
 const offsetsOf = memoize((timeZone) => {
-  const known = new LRUCache({ max: 512, memoMethod: (ms) => dayjs(ms).tz(timeZone).utcOffset() * MINUTE_MS });
+  const known = new LRUCache({
+    max: 512,
+    memoMethod: (ms) => dayjs(ms).tz(timeZone).utcOffset() * MINUTE_MS,
+  });
   return (ms) => {
     const midnight = ms - (ms % DAY_MS);
     const offset = known.memo(midnight);

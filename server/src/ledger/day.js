@@ -52,10 +52,12 @@ export function expenseContribution(expense) {
   return { at, date, figures: figuresOfExpenses(expense), tallies: [['expense', category ?? '', amount, 1]] };
 }
 
-export const noFigures = () => ({
+const NO_FIGURES = {
   ...Object.fromEntries(DAY_AMOUNTS.map((name) => [name, ZERO])),
   ...Object.fromEntries(DAY_COUNTS.map((name) => [name, 0])),
-});
+};
+
+export const noFigures = () => ({ ...NO_FIGURES });
 
 export const addSigned = (total, amount, sign) => (sign > 0 ? total.plus(amount) : total.minus(amount));
 

@@ -22,19 +22,26 @@ function costNeeds(restaurant, bill) {
 }
 
 const priced = (restaurant, bill, costOf) =>
-  bill && { ...bill, ...costOfBill(bill, (productId, at) => costOf(restaurant, productId, at)) };
+  bill &&
+  Object.assign(
+    bill,
+    costOfBill(bill, (productId, at) => costOf(restaurant, productId, at)),
+  );
 
-function saveBill(filing, restaurant, { lines, ...bill }) {
+function saveBill(filing, restaurant, bill) {
   const listedAt = bill.closedAt ?? bill.openedAt;
-  filing.add(SAVE_BILL, {
-    ...bill,
-    restaurantId: restaurant.id,
-    cashTaken: cashTaken(bill),
-    lineCount: lines.length,
-    listedAt,
-    date: restaurant.calendar.dayOf(listedAt),
-    searchKey: searchKey(`${bill.number ?? ''}\n${bill.waiterName ?? ''}`),
-  });
+  filing.add(
+    SAVE_BILL,
+    Object.assign({}, bill, {
+      restaurantId: restaurant.id,
+      cashTaken: cashTaken(bill),
+      lines: undefined,
+      lineCount: bill.lines.length,
+      listedAt,
+      date: restaurant.calendar.dayOf(listedAt),
+      searchKey: searchKey(`${bill.number ?? ''}\n${bill.waiterName ?? ''}`),
+    }),
+  );
 }
 
 function saveLines(filing, restaurantId, before, { id: billId, lines, status, closedAt }) {

@@ -24,12 +24,12 @@ export function createDayChanges() {
     const day = entryIn(days, `${restaurant.id} ${date}`, () => ({
       place: { restaurantId: restaurant.id, date },
       figures: noFigures(),
-      hourly: Array(24).fill(ZERO),
+      hourly: Array(24).fill(0),
       tallies: new Map(),
     }));
     addFigures(day.figures, figures, sign);
     const hour = restaurant.calendar.hourOf(at);
-    day.hourly[hour] = addSigned(day.hourly[hour], figures.revenue ?? ZERO, sign);
+    day.hourly[hour] = addSigned(day.hourly[hour] || ZERO, figures.revenue ?? ZERO, sign);
     for (const [dimension, key, amount, count] of tallies) {
       const tally = entryIn(day.tallies, `${dimension} ${key}`, () => ({
         dimension,
@@ -50,7 +50,7 @@ export function createDayChanges() {
 
     writeTo(writer) {
       for (const { place, figures, hourly, tallies } of days.values()) {
-        writer.add(ADD_TO_SUMMARY, { ...place, ...figures, profit: profitOf(figures), hourly });
+        writer.add(ADD_TO_SUMMARY, Object.assign(figures, place, { profit: profitOf(figures), hourly }));
         for (const tally of tallies.values()) writer.add(ADD_TO_TALLY, Object.assign(tally, place));
       }
     },
