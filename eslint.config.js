@@ -23,7 +23,7 @@ const brokenOnHermes = [
 ];
 
 export default [
-  { ignores: ['**/dist/', '**/.expo/', 'app/android/', 'app/ios/'] },
+  { ignores: ['**/dist/', '**/.expo/', 'dev/public/', 'app/android/', 'app/ios/'] },
   js.configs.recommended,
   {
     files: ['**/*.{js,jsx,cjs}'],
@@ -53,7 +53,7 @@ export default [
   {
     files: appFiles,
     plugins: { react, 'react-hooks': reactHooks },
-    languageOptions: { globals: { ...globals.browser, process: 'readonly' } },
+    languageOptions: { globals: { ...globals.browser, process: 'readonly', require: 'readonly' } },
     settings: { react: { version: 'detect' } },
     rules: {
       'react/jsx-key': 'error',
@@ -70,5 +70,6 @@ export default [
     files: ['test/browser/**', 'test/screens/**', 'bench/**'],
     languageOptions: { globals: globals.browser },
   },
+  { files: ['app/public/**'], languageOptions: { globals: globals.serviceworker } },
   { files: ['test/native/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
 ];

@@ -14,6 +14,8 @@ export function amountText(value) {
   return amount.round(2).eq(amount) ? amount.toFixed(2) : amount.toFixed();
 }
 
+export const negated = (value) => amountText(decimal(value).neg());
+
 /** A quantity or percentage with no trailing zeros. Unknown stays `null`. */
 export const quantityText = (value) => (value == null ? null : decimal(value).toFixed());
 

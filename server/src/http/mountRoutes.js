@@ -31,6 +31,9 @@ function untilGone({ stopping }, response) {
   return gone.signal;
 }
 
+// The app counts durations and deadlines by this, since a tablet's clock may be wrong.
+const stampTime = ({ clock }, response) => response.setHeader('X-Server-Time', clock.now());
+
 const withoutBlanks = (query) =>
   Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 
@@ -51,11 +54,10 @@ export function mountRoutes(app, context, routes) {
         body: body && parse(body, (await readBody(request, response)) ?? {}),
         readBody: () => readBody(request, response),
         untilGone: () => untilGone(context, response),
-        response,
+        download: (name) => stampTime(context, response).attachment(name),
       });
       if (response.headersSent) return;
-      // The app counts durations and deadlines by this, since a tablet's clock may be wrong.
-      response.setHeader('X-Server-Time', context.clock.now());
+      stampTime(context, response);
       // Only a read is worth an ETag.
       if (method === 'GET') response.json(result);
       else

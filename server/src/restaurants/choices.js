@@ -1,5 +1,6 @@
 // The currencies and time zones that a restaurant can have.
 import { rawTimeZones } from '@vvo/tzdb';
+import countryToCurrency from 'country-to-currency';
 import currencyCodes from 'currency-codes';
 import { z } from 'zod';
 
@@ -11,11 +12,12 @@ const inUse = currencyCodes.codes().filter((code) => namedByIntl.includes(code))
 export const choices = {
   currencies: inUse.map((code) => ({ code, name: currencyNames.of(code) })),
   timeZones: [
-    ...rawTimeZones.map(({ name, group, countryName, mainCities }) => ({
+    ...rawTimeZones.map(({ name, group, countryName, countryCode, mainCities }) => ({
       name,
       aliases: group,
       country: countryName,
       cities: mainCities,
+      currency: countryToCurrency[countryCode],
     })),
     { name: 'UTC', aliases: ['UTC', 'Etc/UTC'], country: 'Coordinated Universal Time', cities: [] },
   ].sort((a, b) => a.name.localeCompare(b.name, 'en')),

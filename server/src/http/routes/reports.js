@@ -31,12 +31,8 @@ const csvExport = (name, summary, rowsOf) => ({
   summary,
   query: rangeQuery(),
   replyType: 'text/csv',
-  handle: (_, { restaurant, query, response }) =>
-    pipeline(
-      rowsOf(restaurant, query),
-      csvWriter(),
-      response.attachment(`${name}-${query.from}-to-${query.to}.csv`),
-    ),
+  handle: (_, { restaurant, query, download }) =>
+    pipeline(rowsOf(restaurant, query), csvWriter(), download(`${name}-${query.from}-to-${query.to}.csv`)),
 });
 
 export const reportRoutes = [

@@ -1,0 +1,17 @@
+import { RADIUS, themedStyles, TOUCH_SIZE } from '../../../utils/theme';
+
+export const useStyles = themedStyles((theme) => ({
+  chip: {
+    minHeight: TOUCH_SIZE,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+    borderColor: theme.borderStrong,
+    backgroundColor: theme.card,
+  },
+  active: { borderColor: theme.primary, backgroundColor: theme.primary },
+}));

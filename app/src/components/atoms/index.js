@@ -1,0 +1,15 @@
+export { AppText } from './AppText';
+export { Badge } from './Badge';
+export { Button } from './Button';
+export { Card } from './Card';
+export { Chip } from './Chip';
+export { Figure } from './Figure';
+export { Icon, IconTile } from './Icon';
+export { IconButton } from './IconButton';
+export { Logo } from './Logo';
+export { Pill } from './Pill';
+export { SegmentBar } from './SegmentBar';
+export { Skeleton } from './Skeleton';
+export { Column, Row } from './Stack';
+export { Toggle } from './Toggle';
+export { Touchable } from './Touchable';

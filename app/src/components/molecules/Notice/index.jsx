@@ -1,0 +1,34 @@
+import { RADIUS, SPACE, useTheme } from '../../../utils/theme';
+import { AppText, Icon, Row, Touchable } from '../../atoms';
+
+const ICONS = {
+  danger: 'alert-circle',
+  warning: 'warning',
+  good: 'checkmark-circle',
+  primary: 'information-circle',
+  muted: 'information-circle',
+};
+
+const box = { gap: SPACE.sm, padding: SPACE.md, borderRadius: RADIUS.control };
+
+/** An inline message, shown when there is `text`. `children` are its buttons. */
+export function Notice({ text, tone = 'danger', icon = ICONS[tone], onPress, children }) {
+  const backgroundColor = useTheme()[`${tone}Fill`];
+  if (!text) return null;
+  return (
+    <Touchable onPress={onPress} style={[box, { backgroundColor }]}>
+      <Row gap="sm" align="flex-start" role={tone === 'danger' ? 'alert' : undefined}>
+        <Icon name={icon} tone={tone} size={19} />
+        <AppText fill variant="label" weight="medium" tone={tone} style={{ lineHeight: 20 }}>
+          {text}
+        </AppText>
+        {onPress && <Icon name="chevron-forward" tone={tone} size={18} />}
+      </Row>
+      {children && (
+        <Row wrap gap="md" justify="flex-end">
+          {children}
+        </Row>
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,35 @@
+import { ScrollView } from 'react-native';
+import { useLayout } from '../../../utils/layout';
+import { SPACE } from '../../../utils/theme';
+import { Card, Column, Row } from '../../atoms';
+
+/** A list beside its detail. A phone shows one of the two. */
+export function SplitView({ list, detail, isDetailOpen }) {
+  const { isPhone, isWide, gutter, gap } = useLayout();
+  return (
+    <Row fill gap={gap} align="stretch" style={{ padding: gutter, paddingBottom: 0 }}>
+      {!(isPhone && isDetailOpen) && (
+        <Column fill gap={10}>
+          {list}
+        </Column>
+      )}
+      {(!isPhone || isDetailOpen) && (
+        <Column fill={isWide ? 1.235 : 1.1} style={{ paddingBottom: gutter }}>
+          {detail}
+        </Column>
+      )}
+    </Row>
+  );
+}
+
+/** A full-height card whose content scrolls. */
+export function DetailPane({ children }) {
+  const content = { flexGrow: 1, gap: SPACE.lg, padding: useLayout().isWide ? SPACE.xl : SPACE.lg };
+  return (
+    <Card testID="detail" style={{ flex: 1, padding: 0, overflow: 'hidden' }}>
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
+        {children}
+      </ScrollView>
+    </Card>
+  );
+}

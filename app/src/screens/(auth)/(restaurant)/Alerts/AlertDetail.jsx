@@ -1,0 +1,79 @@
+import { alertTitle } from '@tillsight/core/alertWording';
+import { useEffect, useEffectEvent } from 'react';
+import { AppText, Button, Column, Figure, IconTile, Pill, Row } from '../../../../components/atoms';
+import { Facts, Loadable, Notice, SkeletonRows, Timeline } from '../../../../components/molecules';
+import { dismissBanner } from '../../../../notifications/announcer';
+import { markRead, noteOpened } from '../../../../sync/changeQueue';
+import { useLive } from '../../../../sync/useLive';
+import { ALERT_KINDS } from '../../../../utils/kinds';
+import { clockTime, dayLabel } from '../../../../utils/time';
+import { DecisionButtons } from '../../shell/DecisionButtons';
+import { useRestaurant } from '../context';
+import { withUnit } from '../Stock/level';
+import { alertSource } from './api';
+import { RecordLink, WaiterLink } from './links';
+import { NoteEditor } from './NoteEditor';
+import { FLAGS, WHY_MUTED } from './wording';
+
+function Detail({ alert, wasChosen }) {
+  const { money, time, today } = useRestaurant();
+  const { icon, tone } = ALERT_KINDS[alert.type];
+
+  // An alert that the owner chose to open needs no banner, and no mail.
+  const noteSeen = useEffectEvent(() => {
+    dismissBanner(alert.id);
+    if (!alert.read && !alert.mutedBy) noteOpened(alert);
+  });
+  useEffect(() => void (wasChosen && noteSeen()), [wasChosen]);
+
+  const facts = {
+    'Staff member': alert.staffName,
+    Time: `${dayLabel(alert.occurredAt.slice(0, 10), today)}, ${clockTime(alert.occurredAt)}`,
+    ...(alert.qty && { Quantity: withUnit(alert.qty, alert.unit) }),
+    'Reason given': alert.reason,
+  };
+  return (
+    <>
+      <Row wrap gap="sm">
+        <Row gap="md" style={{ flexGrow: 1, flexShrink: 1 }}>
+          <IconTile name={icon} tone={tone} />
+          <AppText isHeading variant="title">
+            {alertTitle(alert)}
+          </AppText>
+        </Row>
+        {alert.flags.map((flag) => (
+          <Pill key={flag} tone="danger" icon="alert-circle" label={FLAGS[flag]} />
+        ))}
+      </Row>
+      <Figure size={44} value={money(alert.amount)}>
+        {alert.amount === null && <AppText variant="caption">Your till sent no amount</AppText>}
+      </Figure>
+      {alert.decision && <DecisionButtons alert={alert} />}
+      <Facts facts={facts} />
+      <Notice tone="muted" icon="notifications-off-outline" text={WHY_MUTED[alert.mutedBy]} />
+      {alert.bill && <Timeline title="What led to it" history={alert.history} money={money} time={time} />}
+      <Column>
+        <RecordLink alert={alert} />
+        {Boolean(alert.bill?.waiterName) && <WaiterLink alert={alert} />}
+      </Column>
+      <NoteEditor alert={alert}>
+        {alert.read ? (
+          <Button kind="soft" label="Mark unread" onPress={() => markRead(alert, false)} />
+        ) : (
+          <Button icon="checkmark" label="Mark read" onPress={() => markRead(alert)} />
+        )}
+      </NoteEditor>
+    </>
+  );
+}
+
+/** `listed` is the alert as its list has it, which shows at once and also offline. */
+export function AlertDetail({ alertId, listed, wasChosen }) {
+  const { data, error, refetch } = useLive(alertSource(useRestaurant().id, alertId));
+  const alert = listed ? { ...data, ...listed, flags: data?.flags ?? listed.flags } : data;
+  return (
+    <Loadable query={{ data: alert, error, refetch }} skeleton={<SkeletonRows count={4} />}>
+      {() => <Detail alert={alert} wasChosen={wasChosen} />}
+    </Loadable>
+  );
+}

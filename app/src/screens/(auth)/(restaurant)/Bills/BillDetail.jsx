@@ -1,0 +1,102 @@
+import { negated } from '@tillsight/core/money';
+import { AppText, Column, Pill, Row } from '../../../../components/atoms';
+import { AlertRow, Facts, Loadable, Notice, SkeletonRows, Timeline } from '../../../../components/molecules';
+import { useLive } from '../../../../sync/useLive';
+import { BILL_STATUSES, billName, PAYMENT_METHODS } from '../../../../utils/kinds';
+import { useOpen, useRestaurant } from '../context';
+import { billSource } from './api';
+import { Lines } from './Lines';
+
+export const statusOf = ({ status, mergedInto }) =>
+  mergedInto ? { label: 'Merged', icon: 'git-merge', tone: 'muted' } : BILL_STATUSES[status];
+
+export const mergedNote = ({ mergedInto }) =>
+  mergedInto && `Merged into ${mergedInto.number ? `bill ${mergedInto.number}` : 'another bill'}`;
+
+function Totals({ bill }) {
+  const { money, time } = useRestaurant();
+  const rows = [
+    ['Tax included', bill.tax],
+    ['Tip on top', bill.tip],
+    ...(bill.payments.length > 1
+      ? bill.payments.map(({ method, amount }) => [`Paid: ${PAYMENT_METHODS[method]}`, amount])
+      : []),
+    ...bill.refunds.map(({ amount, occurredAt, voided }) => [
+      `Refunded at ${time(occurredAt)}${voided ? ' (not counted)' : ''}`,
+      negated(amount),
+    ]),
+  ].filter(([, amount]) => Number(amount) !== 0);
+  return (
+    <Column gap="xs">
+      <Row wrap justify="flex-end" style={{ columnGap: 12 }}>
+        <AppText variant="caption" style={{ flexGrow: 1 }}>
+          {Number(bill.discountTotal) !== 0 && `After ${money(bill.discountTotal)} of discounts`}
+        </AppText>
+        <Row gap="md">
+          <AppText variant="strong">Total</AppText>
+          <AppText numeric variant="title" testID="bill-total">
+            {money(bill.total)}
+          </AppText>
+        </Row>
+      </Row>
+      {rows.map(([label, amount], index) => (
+        <Row key={index} gap="md" justify="space-between">
+          <AppText variant="caption">{label}</AppText>
+          <AppText numeric variant="caption" tone="text">
+            {money(amount)}
+          </AppText>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+export function BillDetail({ billId }) {
+  const restaurant = useRestaurant();
+  const { money, time } = restaurant;
+  const open = useOpen();
+  const paymentOf = ({ payments, paymentMethod }) =>
+    payments.length > 1 && paymentMethod === 'other' ? 'Split' : PAYMENT_METHODS[paymentMethod];
+  return (
+    <Loadable query={useLive(billSource(restaurant, billId))} skeleton={<SkeletonRows count={4} />}>
+      {(bill) => (
+        <>
+          <Row gap="md">
+            <AppText fill isHeading variant="title">
+              {billName(bill.number)}
+            </AppText>
+            <Pill {...statusOf(bill)} />
+          </Row>
+          <Notice
+            tone="primary"
+            icon="git-merge"
+            text={mergedNote(bill)}
+            onPress={() => open.bill(bill.mergedInto.id)}
+          />
+          <Facts
+            facts={{
+              Table: bill.tableLabel,
+              Waiter: bill.waiterName,
+              Guests: bill.guests,
+              Payment: paymentOf(bill),
+            }}
+          />
+          <Lines lines={bill.lines} />
+          <Totals bill={bill} />
+          <Timeline title="History" history={bill.history} money={money} time={time} />
+          {bill.alerts.map((alert) => (
+            <AlertRow
+              key={alert.id}
+              isCard
+              isInset
+              alert={alert}
+              money={money}
+              time={time}
+              onPress={() => open.alert(alert.id)}
+            />
+          ))}
+        </>
+      )}
+    </Loadable>
+  );
+}

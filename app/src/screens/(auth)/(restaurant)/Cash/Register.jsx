@@ -1,0 +1,71 @@
+import { registerName } from '@tillsight/core/figureWording';
+import { dotted } from '@tillsight/core/text';
+import { useState } from 'react';
+import { AppText } from '../../../../components/atoms';
+import { Choices, Facts, ListRow, PagedRows, Panel } from '../../../../components/molecules';
+import { useLiveList } from '../../../../sync/useLive';
+import { useRestaurant } from '../context';
+import { movementsSource } from './api';
+
+const KINDS = {
+  sale: 'Cash sale',
+  refund: 'Refund',
+  pay_in: 'Paid in',
+  pay_out: 'Paid out',
+  tip_out: 'Tips paid out',
+  safe_drop: 'Taken to the safe',
+  other: 'Other movement',
+};
+const FILTERS = [
+  [false, 'All movements'],
+  [true, 'Without sales'],
+];
+
+function Movements({ registerId, signed }) {
+  const restaurant = useRestaurant();
+  const [withoutSales, setWithoutSales] = useState(false);
+  return (
+    <>
+      <Choices options={FILTERS} value={withoutSales} onChange={setWithoutSales} />
+      <PagedRows
+        query={useLiveList(movementsSource(restaurant, { registerId, withoutSales }))}
+        empty="None since the last report."
+      >
+        {({ id, kind, amount, staffName, reason, occurredAt }) => (
+          <ListRow
+            key={id}
+            {...(amount < 0 ? { icon: 'arrow-up', tone: 'warning' } : { icon: 'arrow-down', tone: 'good' })}
+            weight="medium"
+            title={KINDS[kind]}
+            subtitle={dotted(staffName, reason)}
+            value={signed(amount)}
+            caption={restaurant.time(occurredAt)}
+          />
+        )}
+      </PagedRows>
+    </>
+  );
+}
+
+/** A register's balance, as its last report plus each movement since. */
+export function Register({ register: { id, amount, movedSince, lastReport } }) {
+  const { money, time, sent } = useRestaurant();
+  const signed = (value) => `${value > 0 ? '+' : ''}${money(value)}`;
+  const facts = {
+    [`${lastReport.counted ? 'Counted' : 'Reported'} at ${time(lastReport.occurredAt)}`]: money(
+      lastReport.amount,
+    ),
+    'Moved since': sent.cashMovements ? signed(movedSince) : null,
+    'Balance now': money(amount),
+  };
+  return (
+    <Panel grow title={registerName(id)} gap="md">
+      <Facts facts={facts} />
+      {sent.cashMovements ? (
+        <Movements registerId={id} signed={signed} />
+      ) : (
+        <AppText tone="muted">Your till reports balances, but not the movements between them.</AppText>
+      )}
+    </Panel>
+  );
+}

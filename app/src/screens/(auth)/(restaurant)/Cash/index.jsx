@@ -1,0 +1,112 @@
+import { registerName } from '@tillsight/core/figureWording';
+import { counted, dotted } from '@tillsight/core/text';
+import { AppText, Card, Figure, Pill } from '../../../../components/atoms';
+import {
+  Columns,
+  Grid,
+  ListRow,
+  Loadable,
+  Page,
+  Panel,
+  StateMessage,
+} from '../../../../components/molecules';
+import { useLive } from '../../../../sync/useLive';
+import { capitalised, cashDifference } from '../../../../utils/reportWording';
+import { dayLabel } from '../../../../utils/time';
+import { useOpen, useParams, useRestaurant } from '../context';
+import { cashSource } from './api';
+import { Register } from './Register';
+
+const Total = ({ title, value, caption, onPress }) => (
+  <Card grow gap="xs" onPress={onPress}>
+    <AppText variant="label">{title}</AppText>
+    <Figure value={value} />
+    <AppText variant="caption">{caption}</AppText>
+  </Card>
+);
+
+function Count({ count: { registerId, staffName, occurredAt, amount, expected, difference } }) {
+  const { money, time } = useRestaurant();
+  const tone = ['danger', 'good', 'warning'][Math.sign(difference) + 1];
+  return (
+    <ListRow
+      title={dotted(time(occurredAt), staffName && `counted by ${staffName}`)}
+      subtitle={dotted(
+        registerName(registerId),
+        expected ? `expected ${money(expected)}` : 'nothing to compare with',
+      )}
+      value={money(amount)}
+      caption={difference && <Pill tone={tone} label={capitalised(cashDifference(difference, money))} />}
+    />
+  );
+}
+
+function Day({ report: { date, cash, registers, cashSalesSince, cashTakings, counts } }) {
+  const { money, today } = useRestaurant();
+  const open = useOpen();
+  const where = dotted(
+    counted(registers.length, 'register'),
+    cashSalesSince && `plus ${money(cashSalesSince)} of cash sales since`,
+  );
+  return (
+    <>
+      <Grid minWidth={200}>
+        <Total
+          title="Cash in register now"
+          value={money(cash)}
+          caption={cash === null ? 'No cash report yet' : where}
+        />
+        <Total
+          title="Cash takings"
+          value={money(cashTakings)}
+          caption={`${dayLabel(date, today)}, from paid bills`}
+          onPress={() => open.screen('Revenue', { date })}
+        />
+      </Grid>
+      <Panel title="Counts" caption={dayLabel(date, today)}>
+        {counts.map((count) => (
+          <Count key={count.id} count={count} />
+        ))}
+        {counts.length === 0 && (
+          <StateMessage
+            icon="calculator-outline"
+            title="No counts on this day"
+            text="When someone counts a register, the result and any difference show here."
+          />
+        )}
+      </Panel>
+    </>
+  );
+}
+
+const noRegisters = (
+  <Card grow>
+    <StateMessage
+      icon="cash-outline"
+      tone="good"
+      title="No register has reported"
+      text="The balance shows once your till reports one, as at an opening or a count."
+    />
+  </Card>
+);
+
+export function CashScreen() {
+  const [{ date }] = useParams();
+  return (
+    <Page>
+      <Loadable query={useLive(cashSource(useRestaurant(), date))}>
+        {(report) => (
+          <Columns
+            leftShare={1}
+            left={<Day report={report} />}
+            right={
+              report.registers.length
+                ? report.registers.map((register) => <Register key={register.id} register={register} />)
+                : noRegisters
+            }
+          />
+        )}
+      </Loadable>
+    </Page>
+  );
+}

@@ -1,0 +1,3 @@
+import { restaurantPath } from '../../../../sync/sources';
+
+export const connectionSource = ({ id }) => ({ path: restaurantPath(id, 'connection') });

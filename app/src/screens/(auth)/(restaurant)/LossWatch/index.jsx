@@ -1,0 +1,70 @@
+import { LOSS_WATCH_DAYS } from '@tillsight/core/periods';
+import { dotted } from '@tillsight/core/text';
+import { AppText, Card, Column, Figure } from '../../../../components/atoms';
+import { Choices, Columns, ListRow, Loadable, Page, TrendPill } from '../../../../components/molecules';
+import { useLive } from '../../../../sync/useLive';
+import { LOSS_KINDS, NOT_SENT } from '../../../../utils/kinds';
+import { useParams, useRestaurant } from '../context';
+import { lossWatchSource } from './api';
+import { LossRow, shareOfRevenue } from './LossRow';
+import { Staff } from './Staff';
+
+function Totals({ watch }) {
+  const { money, sent } = useRestaurant();
+  const { days, total, measures, previous } = watch;
+  const share = shareOfRevenue(total, watch);
+  const earlier = (amount) => [money(amount), shareOfRevenue(amount, previous)].filter(Boolean).join(', ');
+  const isKnown = (measure) => measure !== 'cashShortfalls' || (sent.cashReports && sent.cashMovements);
+  return (
+    <Card style={{ paddingBottom: 8 }}>
+      <Column gap="xs">
+        <AppText variant="label">Given away or lost in the last {days} days</AppText>
+        <Figure size={40} value={money(total)}>
+          <TrendPill now={total} before={previous.total} isRiseGood={false} />
+        </Figure>
+        <AppText variant="caption">
+          {dotted(share && `${share} of revenue`, `the ${days} days before: ${earlier(previous.total)}`)}
+        </AppText>
+      </Column>
+      <Column>
+        {Object.entries(LOSS_KINDS).map(([measure, { icon, label }]) =>
+          isKnown(measure) ? (
+            <LossRow
+              key={measure}
+              measure={measure}
+              total={measures[measure]}
+              range={watch}
+              before={`before: ${earlier(previous.measures[measure].amount)}`}
+            />
+          ) : (
+            <ListRow
+              key={measure}
+              icon={icon}
+              tone="muted"
+              title={label}
+              subtitle={NOT_SENT}
+              value={money(null)}
+            />
+          ),
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+export function LossWatchScreen() {
+  const [params, setParams] = useParams();
+  const days = Number(params.days ?? 30);
+  return (
+    <Page>
+      <Choices
+        options={LOSS_WATCH_DAYS.map((count) => [count, `${count} days`])}
+        value={days}
+        onChange={(value) => setParams({ days: value })}
+      />
+      <Loadable query={useLive(lossWatchSource(useRestaurant(), days))}>
+        {(watch) => <Columns leftShare={1} left={<Totals watch={watch} />} right={<Staff watch={watch} />} />}
+      </Loadable>
+    </Page>
+  );
+}

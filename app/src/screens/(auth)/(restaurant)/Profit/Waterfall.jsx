@@ -1,0 +1,57 @@
+import { amountText, negated, sum } from '@tillsight/core/money';
+import { scaleLinear } from 'd3-scale';
+import { View } from 'react-native';
+import { AppText, Column, Row } from '../../../../components/atoms';
+import { useTheme } from '../../../../utils/theme';
+import { useRestaurant } from '../context';
+
+const bar = { height: 20, borderRadius: 6 };
+
+/** From revenue to profit. Each bar starts where the one above it ends. */
+export function Waterfall({ report }) {
+  const [theme, { money }] = [useTheme(), useRestaurant()];
+  const changes = [
+    ['Revenue', report.revenue, 'primary'],
+    ['Cost of goods', negated(report.costOfGoods), 'borderStrong'],
+    ['Tax', negated(report.tax), 'sky'],
+    ['Other expenses', amountText(sum([report.tax, negated(report.expenses)])), 'muted'],
+  ];
+  const levelBefore = (index) =>
+    changes.slice(0, index).reduce((level, [, amount]) => level + Number(amount), 0);
+  const steps = [
+    ...changes.map(([label, amount, tone], index) => ({
+      label,
+      amount,
+      tone,
+      ends: [levelBefore(index), levelBefore(index + 1)],
+    })),
+    {
+      amount: report.profit,
+      ends: [0, Number(report.profit)],
+      ...(report.profit < 0 ? { label: 'Loss', tone: 'danger' } : { label: 'Profit', tone: 'good' }),
+    },
+  ];
+  const levels = steps.flatMap(({ ends }) => ends);
+  const percent = scaleLinear([Math.min(...levels), Math.max(...levels, 0.01)], [0, 100]);
+
+  return steps.map(({ label, amount, tone, ends }) => {
+    const [start, end] = [percent(Math.min(...ends)), percent(Math.max(...ends))];
+    return (
+      <Column key={label} gap="xs">
+        <Row gap="sm">
+          <AppText fill weight="medium">
+            {label}
+          </AppText>
+          <AppText numeric variant="strong">
+            {money(amount)}
+          </AppText>
+        </Row>
+        <View style={[bar, { backgroundColor: theme.page }]}>
+          <View
+            style={[bar, { marginLeft: `${start}%`, width: `${end - start}%`, backgroundColor: theme[tone] }]}
+          />
+        </View>
+      </Column>
+    );
+  });
+}

@@ -1,0 +1,37 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { createContext, useContext, useState } from 'react';
+import { useLayout } from '../../../utils/layout';
+
+export const RestaurantContext = createContext(null);
+
+/** The open restaurant, with `money(amount)` and `time(instant)` in its currency and zone. */
+export const useRestaurant = () => useContext(RestaurantContext);
+
+/** A screen's params, which are also its address, and a way to change some. */
+export function useParams() {
+  const { params = {} } = useRoute();
+  return [params, useNavigation().setParams];
+}
+
+/** Opens other screens. A record opens beside its list on a tablet, and as a screen of its own on a phone. */
+export function useOpen() {
+  const { navigate } = useNavigation();
+  const { name } = useRoute();
+  const { isPhone } = useLayout();
+  const record = (list, detail, params) =>
+    navigate(isPhone ? detail : list, params, { merge: name === list });
+  return {
+    screen: (screen, params = {}) => navigate(screen, params),
+    bill: (billId, date) => record('Bills', 'Bill', { billId, ...(date && { date }) }),
+    alert: (alertId) => record('Alerts', 'Alert', { alertId }),
+    product: (productId) => record('Stock', 'Product', { productId }),
+  };
+}
+
+/** The record shown beside a list: the chosen one, else the list's first, which then stays as new rows arrive. */
+export function useShownId(chosenId, items, listKey) {
+  const [first, setFirst] = useState({});
+  if (items && (first.listKey !== listKey || (!first.id && items.length > 0)))
+    setFirst({ listKey, id: items[0]?.id });
+  return useLayout().isPhone ? chosenId : (chosenId ?? first.id);
+}

@@ -1,0 +1,65 @@
+import { AlertsScreen } from './Alerts';
+import { alertsSource } from './Alerts/api';
+import { BillsScreen } from './Bills';
+import { billsSource } from './Bills/api';
+import { CashScreen } from './Cash';
+import { cashSource } from './Cash/api';
+import { ConnectionScreen } from './Connection';
+import { connectionSource } from './Connection/api';
+import { DashboardScreen } from './Dashboard';
+import { dashboardSource } from './Dashboard/api';
+import { LossWatchScreen } from './LossWatch';
+import { lossWatchSource } from './LossWatch/api';
+import { ProfitScreen } from './Profit';
+import { profitSource } from './Profit/api';
+import { RevenueScreen } from './Revenue';
+import { revenueSource } from './Revenue/api';
+import { SettingsScreen } from './Settings';
+import { settingsSource } from './Settings/api';
+import { StaffScreen } from './Staff';
+import { shiftsSource } from './Staff/api';
+import { StockScreen } from './Stock';
+import { productsSource } from './Stock/api';
+import { TablesScreen } from './Tables';
+import { tablesSource } from './Tables/api';
+
+/**
+ * A restaurant's screens. One with an `icon` is on the rail, and with `onPhone` in a phone's tabs too.
+ * `source` is read ahead, for offline use. `isDated` adds the date stepper. `detail` is the param of an open record.
+ */
+export const SCREENS = {
+  Dashboard: {
+    component: DashboardScreen,
+    source: dashboardSource,
+    icon: 'speedometer',
+    onPhone: true,
+    isDated: true,
+  },
+  Bills: {
+    component: BillsScreen,
+    source: billsSource,
+    icon: 'receipt',
+    onPhone: true,
+    isDated: true,
+    detail: 'billId',
+  },
+  Tables: { component: TablesScreen, source: tablesSource, icon: 'grid', onPhone: true },
+  Staff: { component: StaffScreen, source: shiftsSource, icon: 'people' },
+  Stock: { component: StockScreen, source: productsSource, icon: 'cube', detail: 'productId' },
+  Alerts: {
+    component: AlertsScreen,
+    source: alertsSource,
+    icon: 'notifications',
+    onPhone: true,
+    detail: 'alertId',
+  },
+  Settings: { component: SettingsScreen, source: settingsSource, icon: 'settings', onPhone: true },
+  Revenue: { component: RevenueScreen, source: revenueSource },
+  Profit: { component: ProfitScreen, source: profitSource },
+  Cash: { component: CashScreen, source: cashSource, isDated: true },
+  LossWatch: { component: LossWatchScreen, source: lossWatchSource, title: 'Loss watch' },
+  Connection: { component: ConnectionScreen, source: connectionSource },
+  Bill: { component: BillsScreen },
+  Product: { component: StockScreen },
+  Alert: { component: AlertsScreen },
+};

@@ -1,0 +1,140 @@
+import { counted } from '@tillsight/core/text';
+import { Button, Column } from '../../../../components/atoms';
+import {
+  DateStepper,
+  Header,
+  HeaderButton,
+  HeaderPill,
+  OptionDialog,
+  StatusStrip,
+} from '../../../../components/molecules';
+import { useIsOffline } from '../../../../sync/connection';
+import { totalUnread, useInbox, useLive } from '../../../../sync/useLive';
+import { useLayout } from '../../../../utils/layout';
+import { useDialog } from '../../../../utils/useDialog';
+import { restaurantSource } from '../../LinkRestaurant/api';
+import { openRestaurant } from '../../navigation';
+import { Frame } from '../../shell/Frame';
+import { useRestaurant } from '../context';
+import { isTab } from './TabBar';
+
+const PILLS = {
+  connected: { label: 'Live', icon: 'ellipse', iconTone: 'good', iconSize: 10 },
+  stale: { label: 'Delayed', icon: 'time-outline', iconTone: 'warning' },
+  waiting: { label: 'Waiting', icon: 'hourglass-outline', iconTone: 'primary' },
+};
+
+const optionOf = ({ id, name, unreadAlerts }) => ({
+  value: id,
+  label: name,
+  icon: 'storefront-outline',
+  detail: unreadAlerts ? counted(unreadAlerts, 'unread alert') : undefined,
+});
+
+/** Counts every restaurant's unread alerts, and asks which to open only when several have some. */
+function Bell() {
+  const { id } = useRestaurant();
+  const withUnread = (useInbox() ?? []).filter(({ unreadAlerts }) => unreadAlerts > 0);
+  const openAlerts = (restaurantId = id) => openRestaurant(restaurantId, 'Alerts', {});
+  const [dialog, choose] = useDialog(OptionDialog, {
+    title: 'Unread alerts',
+    options: withUnread.map(optionOf),
+    onChange: openAlerts,
+  });
+  const count = totalUnread(withUnread);
+  return (
+    <>
+      <HeaderButton
+        icon="notifications-outline"
+        label={`${counted(count, 'unread alert')} in all`}
+        count={count}
+        onPress={withUnread.length > 1 ? choose : () => openAlerts(withUnread[0]?.id)}
+      />
+      {dialog}
+    </>
+  );
+}
+
+function Switcher({ screen, onHome, onClose }) {
+  const options = (useInbox() ?? []).map(optionOf);
+  return (
+    <OptionDialog
+      title="Switch restaurant"
+      options={options}
+      value={useRestaurant().id}
+      onChange={(id) => openRestaurant(id, screen)}
+      onClose={onClose}
+    >
+      <Button kind="soft" label="All restaurants" onPress={onHome} />
+    </OptionDialog>
+  );
+}
+
+const selectLink = ({ status, lastEventAt }) => ({
+  status,
+  delayedSince: status === 'stale' ? lastEventAt : null,
+});
+
+/** What surrounds a restaurant's screens: the header with its date, Live pill and bell, and the status bar. */
+export function RestaurantFrame({ state, descriptors, children }) {
+  const { id, name, today, time, utcOffset, sent } = useRestaurant();
+  const { status, delayedSince } =
+    useLive(restaurantSource(id), { select: selectLink, refetchInterval: false }).data ?? {};
+  const [{ isPhone, gutter }, isOffline] = [useLayout(), useIsOffline()];
+  const route = state.routes[state.index];
+  const { options, navigation } = descriptors[route.key];
+
+  const goHome = () => navigation.getParent().popTo('Restaurants');
+  const goBack = () => (state.history.length > 1 ? navigation.goBack() : navigation.navigate('Dashboard'));
+  const closeDetail =
+    isPhone &&
+    route.params?.[options.detail] &&
+    (() => navigation.setParams({ [options.detail]: undefined }));
+  const openConnection = () => navigation.navigate('Connection');
+  const [switcher, openSwitcher] = useDialog(Switcher, {
+    screen: options.icon && route.name,
+    onHome: goHome,
+  });
+  const stepper = options.isDated && !closeDetail && (
+    <DateStepper
+      date={route.params?.date}
+      today={today}
+      onChange={(date) => navigation.setParams({ date })}
+    />
+  );
+
+  const header = (
+    <Header
+      title={options.title}
+      subtitle={name}
+      onBack={isTab(options, isPhone) ? closeDetail : goBack}
+      onHome={goHome}
+      onSwitch={openSwitcher}
+    >
+      {!isPhone && stepper}
+      {!isOffline && status && (
+        <HeaderPill
+          {...PILLS[status]}
+          aria-label={`${PILLS[status].label}. Open Connection`}
+          onPress={openConnection}
+        />
+      )}
+      <Bell />
+    </Header>
+  );
+  const strip = delayedSince && (
+    <StatusStrip
+      icon="time-outline"
+      text={`Data delayed since ${time(delayedSince)}`}
+      detail={!sent.heartbeat && 'Your till sends nothing between sales, so it may just be quiet.'}
+      onPress={openConnection}
+    />
+  );
+  return (
+    <Frame header={header} strip={strip} utcOffset={utcOffset} hasBottomTabs={isPhone}>
+      {isPhone && stepper && <Column style={{ padding: gutter, paddingBottom: 0 }}>{stepper}</Column>}
+      {children}
+      {switcher}
+    </Frame>
+  );
+}

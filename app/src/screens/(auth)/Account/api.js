@@ -1,0 +1,19 @@
+import { refresh } from '../../../sync/cache';
+import { call } from '../../../sync/client';
+import { signOut } from '../../../sync/signOut';
+import { useSession } from '../../../sync/session';
+
+const thenRefresh = (request) => request.then(() => refresh());
+
+export const setPassword = (passwords) => thenRefresh(call('PUT /account/password', passwords));
+
+export const confirmAddress = (code) => thenRefresh(call('POST /account/confirmation', { code }));
+
+export const signOutOthers = () => call('DELETE /sessions/others');
+
+export async function deleteAccount(password) {
+  // The session may end, by the feed being cut, before the reply comes.
+  const session = useSession.getState();
+  await call('DELETE /account', { password }, { timeout: 300_000 });
+  signOut(session);
+}

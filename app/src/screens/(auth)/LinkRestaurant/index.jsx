@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { AppText, Button } from '../../../components/atoms';
+import { DetailPane, Form, SplitView, StateMessage } from '../../../components/molecules';
+import { RESTAURANTS } from '../../../sync/sources';
+import { useLive } from '../../../sync/useLive';
+import { useApiForm } from '../../../utils/useApiForm';
+import { RestaurantCards, RestaurantsHeader } from '../Restaurants/parts';
+import { Frame } from '../shell/Frame';
+import { createRestaurant } from './api';
+import { DETAIL_FIELDS, DetailFields, likelyDetails, WithChoices } from './details';
+import { LinkSteps } from './LinkSteps';
+
+function NewRestaurantForm({ choices, onLinked }) {
+  const latest = useLive(RESTAURANTS).data?.items.at(-1);
+  const form = useApiForm(
+    DETAIL_FIELDS,
+    (details) => createRestaurant(details).then(onLinked),
+    likelyDetails(choices, latest),
+  );
+  return (
+    <Form
+      form={form}
+      actions={<Button icon="link" label="Get link code" isBusy={form.isBusy} onPress={form.submit} />}
+    >
+      <AppText isHeading variant="title">
+        About the restaurant
+      </AppText>
+      <AppText tone="muted">Next you get a code for your staff to enter in the management system.</AppText>
+      <DetailFields form={form} choices={choices} />
+    </Form>
+  );
+}
+
+const firstOne = (
+  <StateMessage
+    icon="storefront-outline"
+    title="Your first restaurant"
+    text="Its card appears here, and starts moving with the first sale."
+  />
+);
+
+export function LinkRestaurantScreen({ route, navigation }) {
+  const restaurantId = route.params?.restaurantId;
+  const [code, setCode] = useState(null);
+
+  function showSteps({ id, linkCode }) {
+    setCode(linkCode);
+    navigation.setParams({ restaurantId: id });
+  }
+
+  const detail = (
+    <DetailPane>
+      {restaurantId ? (
+        <LinkSteps restaurantId={restaurantId} code={code} onCode={setCode} />
+      ) : (
+        <WithChoices>{(choices) => <NewRestaurantForm choices={choices} onLinked={showSteps} />}</WithChoices>
+      )}
+    </DetailPane>
+  );
+  return (
+    <Frame header={<RestaurantsHeader title="Link restaurant" onBack={navigation.goBack} />}>
+      <SplitView isDetailOpen list={<RestaurantCards columns={1} empty={firstOne} />} detail={detail} />
+    </Frame>
+  );
+}

@@ -1,0 +1,85 @@
+import { formatMoney } from '@tillsight/core/money';
+import { dotted } from '@tillsight/core/text';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText, Card, Column, IconButton, IconTile, Row, Touchable } from '../../../components/atoms';
+import { dismissBanner, targetOf, useBanners } from '../../../notifications/announcer';
+import { useInbox, useLiveAnywhere } from '../../../sync/useLive';
+import { ALERT_KINDS, billName } from '../../../utils/kinds';
+import { alertSource } from '../(restaurant)/Alerts/api';
+import { openAlert } from '../navigation';
+import { DecisionButtons } from './DecisionButtons';
+import { useStyles } from './styles';
+
+const SHOWN_MS = 8000;
+
+function useDismissal(id, isDue) {
+  useEffect(() => {
+    const timer = isDue && setTimeout(() => dismissBanner(id), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [id, isDue]);
+}
+
+// It follows the live alert, since the answer may be given on another device.
+function AwaitedAnswer({ notice }) {
+  const alert = useLiveAnywhere(alertSource(notice.restaurantId, notice.id)).data ?? notice;
+  const currency = useInbox()?.find(({ id }) => id === notice.restaurantId)?.currency;
+  useDismissal(notice.id, alert.decision !== 'pending');
+  return (
+    <>
+      {Boolean(alert.bill && currency) && (
+        <AppText>
+          {dotted(
+            `${billName(alert.bill.number)} stands at ${formatMoney(alert.bill.total, currency)}`,
+            alert.reason,
+          )}
+        </AppText>
+      )}
+      <DecisionButtons alert={alert} />
+    </>
+  );
+}
+
+function Banner({ notice }) {
+  const styles = useStyles();
+  const { icon = 'notifications-outline', tone } = ALERT_KINDS[notice.type] ?? {};
+  const awaitsAnswer = notice.decision === 'pending';
+  useDismissal(notice.id, !awaitsAnswer);
+
+  function open() {
+    dismissBanner(notice.id);
+    openAlert(targetOf(notice));
+  }
+
+  return (
+    <Card testID="banner" gap="sm" style={styles.banner}>
+      <Row role="alert">
+        <Touchable style={styles.opener} onPress={open}>
+          <IconTile name={icon} tone={tone} size={44} />
+          <Column fill>
+            <AppText variant="heading" lines={2}>
+              {notice.title}
+            </AppText>
+            <AppText variant="caption" lines={3}>
+              {notice.body}
+            </AppText>
+          </Column>
+        </Touchable>
+        <IconButton icon="close" label="Dismiss" tone="muted" onPress={() => dismissBanner(notice.id)} />
+      </Row>
+      {awaitsAnswer && <AwaitedAnswer notice={notice} />}
+    </Card>
+  );
+}
+
+export function Banners() {
+  const [styles, { top }] = [useStyles(), useSafeAreaInsets()];
+  return (
+    <View style={[styles.stack, { top }]}>
+      {useBanners(({ banners }) => banners).map((notice) => (
+        <Banner key={notice.id} notice={notice} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText, Card, Logo } from '../../../components/atoms';
+import { FormField } from '../../../components/molecules';
+import { useLayout } from '../../../utils/layout';
+import { BRAND_GRADIENT, SPACE } from '../../../utils/theme';
+import { styles } from './styles';
+
+export const EmailField = (props) => (
+  <FormField
+    name="email"
+    label="E-mail"
+    icon="mail-outline"
+    inputMode="email"
+    autoComplete="username"
+    {...props}
+  />
+);
+
+/** The hero, with the sheet that overlaps it. */
+export function Sheet({ title, children }) {
+  const { top, bottom } = useSafeAreaInsets();
+  const { isPhone } = useLayout();
+  return (
+    <ScrollView
+      role="main"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: bottom + SPACE.xl }}
+    >
+      <LinearGradient
+        {...BRAND_GRADIENT}
+        locations={isPhone ? [0, 0.88, 1] : [0, 0.62, 1]}
+        style={[styles.hero, { paddingTop: top + (isPhone ? 40 : 66) }]}
+      >
+        {!isPhone &&
+          [styles.largeDisc, styles.smallDisc].map((disc, index) => (
+            <View key={index} style={[styles.disc, disc]} />
+          ))}
+        <Logo size={76} />
+        <AppText isHeading aria-level={1} weight="bold" tone="white" style={styles.name}>
+          Tillsight
+        </AppText>
+        <AppText variant="heading" tone="white" align="center">
+          Your restaurant, live, wherever you are
+        </AppText>
+      </LinearGradient>
+      <View style={styles.overlap}>
+        <Card gap="lg" style={[styles.sheet, isPhone && { padding: SPACE.xl }]}>
+          <AppText isHeading variant="title">
+            {title}
+          </AppText>
+          {children}
+        </Card>
+      </View>
+    </ScrollView>
+  );
+}

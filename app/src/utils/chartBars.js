@@ -1,0 +1,31 @@
+import { formatDate } from '@tillsight/core/periods';
+import { hourLabel } from './time';
+
+/** The hours from the first to the last with trade in any of `days`, in the day's order, and at least `fewest`. */
+export function tradingHours(days, dayStartHour, fewest) {
+  const hours = Array.from({ length: 24 }, (_, index) => (index + dayStartHour) % 24);
+  const hasTrade = (hour) => days.some((hourly) => Number(hourly[hour].revenue) !== 0);
+  const first = Math.min(hours.some(hasTrade) ? hours.findIndex(hasTrade) : 11, 24 - fewest);
+  return hours.slice(first, Math.max(hours.findLastIndex(hasTrade) + 1, first + fewest));
+}
+
+/** The bars of a day report. */
+export const hourBars = ({ hourly, previous }, dayStartHour) =>
+  tradingHours([hourly, previous.hourly], dayStartHour, 10).map((hour) => ({
+    label: String(hour),
+    name: `${hourLabel(hour)}–${hourLabel(hour + 1)}`,
+    value: hourly[hour].revenue,
+    previous: previous.hourly[hour].revenue,
+    isCurrent: Number(previous.until?.time.slice(0, 2)) === hour,
+  }));
+
+/** The bars of a week or month report, for its `revenue` or `profit`. */
+export const dayBars = ({ period, days, previous }, figure, today, openDay) =>
+  days.map((day, index) => ({
+    label: formatDate(day.date, period === 'week' ? 'ddd' : 'D'),
+    name: formatDate(day.date, 'ddd D MMM'),
+    value: day[figure],
+    previous: previous.days[index]?.[figure],
+    isCurrent: day.date === today,
+    onOpen: day.date <= today ? () => openDay(day.date) : undefined,
+  }));

@@ -1,0 +1,16 @@
+import { useWindowDimensions } from 'react-native';
+import { SPACE } from './theme';
+
+/** The breakpoints. Large text needs more room, so it counts as a narrower screen. */
+export function useLayout() {
+  const { width, fontScale } = useWindowDimensions();
+  const room = width / Math.max(1, fontScale);
+  const isPhone = room < 700;
+  return {
+    isPhone,
+    isWide: room >= 1000,
+    gutter: isPhone ? SPACE.md : 20,
+    gap: isPhone ? SPACE.md : SPACE.lg,
+    fontScale,
+  };
+}

@@ -1,0 +1,3 @@
+import { APP_ROOT, buildForBrowser } from './exportApp.js';
+
+await buildForBrowser(APP_ROOT);

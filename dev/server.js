@@ -1,0 +1,4 @@
+import { prepareDatabase, runDevServer } from './devServer.js';
+
+await prepareDatabase();
+await runDevServer();
