@@ -23,7 +23,7 @@ const brokenOnHermes = [
 ];
 
 export default [
-  { ignores: ['**/dist/', '**/.expo/', 'dev/public/', 'app/android/', 'app/ios/'] },
+  { ignores: ['**/dist/', '**/dist-*/', '**/.expo/', 'dev/public/', 'app/android/', 'app/ios/'] },
   js.configs.recommended,
   {
     files: ['**/*.{js,jsx,cjs}'],

@@ -30,9 +30,9 @@ export async function exportApp(projectRoot, words, { env, ...spawning } = {}) {
 }
 
 /** Builds a project for the browser, with the service worker that starts it offline. Gives the build's folder. */
-export async function buildForBrowser(projectRoot, { outputDir = 'dist', ...spawning } = {}) {
+export async function buildForBrowser(projectRoot, { outputDir = 'dist', words = [], ...spawning } = {}) {
   const output = path.join(projectRoot, outputDir);
-  await exportApp(projectRoot, ['--platform', 'web', '--output-dir', outputDir], spawning);
+  await exportApp(projectRoot, ['--platform', 'web', '--output-dir', outputDir, ...words], spawning);
   await generateSW({
     globDirectory: output,
     globPatterns: ['**/*.{html,js,ttf,png,ico,wav}', 'manifest.json'],

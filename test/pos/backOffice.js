@@ -3,10 +3,10 @@ import { centsText } from './money.js';
 
 const FLOAT = 30_000;
 
-export function planFloor({ venue, random, emit, at }) {
+export function planFloor({ venue, emit, at, reservedTable }) {
   for (const table of venue.tables) emit(at(0), 'table_updated', table);
-  for (let hour = 0; hour < 24; hour += 2)
-    emit(at(hour, 1), 'table_updated', { id: random.pick(venue.tables).id, state: 'reserved' });
+  emit(at(1, 30), 'table_updated', { id: reservedTable.id, state: 'reserved' });
+  emit(at(24), 'table_updated', { id: reservedTable.id, state: 'free' });
 }
 
 export function planShifts({ venue, random, emit, at, name }) {

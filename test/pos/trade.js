@@ -26,7 +26,7 @@ function planGuests(day) {
       })),
     )
     .sort((a, b) => a.openAt - b.openAt);
-  const takenUntil = new Map();
+  const takenUntil = new Map([[day.reservedTable.id, Infinity]]);
   arrivals.forEach(({ hour, openAt }, index) => {
     const freeTables = venue.tables.filter(({ id }) => !(takenUntil.get(id) > openAt));
     const tableId = random.chance(0.9) ? random.pick(freeTables)?.id : undefined;
@@ -60,6 +60,7 @@ export function createTrade({ venue = VENUES.grill, seed = 1, timeZone = 'Europe
     const day = {
       ...{ venue, at, name, emit },
       random: seededRandom(name('')),
+      reservedTable: seededRandom(name('reserved')).pick(venue.tables),
       lastCashAt: at(23, 40),
       crewAt: (hour) => venue.crews.find(({ to }) => hour < to),
       book: (time, figures) => entries.push({ date: dateOf(time), ...figures }),

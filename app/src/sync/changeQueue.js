@@ -1,7 +1,7 @@
 // Read marks and notes. They show at once, survive a restart, and are sent in order, one at a time.
 import { alertTitle } from '@tillsight/core/alertWording';
 import { useShallow } from 'zustand/react/shallow';
-import { queryClient, refresh, restaurantIdOf } from './cache';
+import { editCached, queryClient, refresh, restaurantIdOf } from './cache';
 import { call } from './client';
 import { layOver } from './layOver';
 import { persistedStore } from './persistedStore';
@@ -39,9 +39,7 @@ async function writeIntoCache(change) {
   const predicate = (query) =>
     query.state.data !== undefined && [undefined, change.restaurantId].includes(restaurantIdOf(query));
   await queryClient.cancelQueries({ predicate });
-  for (const { queryKey, state } of queryClient.getQueryCache().findAll({ predicate })) {
-    queryClient.setQueryData(queryKey, layOver(state.data, [change]), { updatedAt: state.dataUpdatedAt });
-  }
+  editCached(predicate, (data) => layOver(data, [change]));
   refresh(change.restaurantId);
 }
 

@@ -1,17 +1,19 @@
 import { formatDate } from '@tillsight/core/periods';
 import { hourLabel } from './time';
 
-/** The hours from the first to the last with trade in any of `days`, in the day's order, and at least `fewest`. */
-export function tradingHours(days, dayStartHour, fewest) {
+const FEWEST_HOURS = 10;
+
+/** The hours from the first to the last with trade in any of `days`, in the day's order. */
+export function tradingHours(days, dayStartHour) {
   const hours = Array.from({ length: 24 }, (_, index) => (index + dayStartHour) % 24);
   const hasTrade = (hour) => days.some((hourly) => Number(hourly[hour].revenue) !== 0);
-  const first = Math.min(hours.some(hasTrade) ? hours.findIndex(hasTrade) : 11, 24 - fewest);
-  return hours.slice(first, Math.max(hours.findLastIndex(hasTrade) + 1, first + fewest));
+  const first = Math.min(hours.some(hasTrade) ? hours.findIndex(hasTrade) : 11, 24 - FEWEST_HOURS);
+  return hours.slice(first, Math.max(hours.findLastIndex(hasTrade) + 1, first + FEWEST_HOURS));
 }
 
 /** The bars of a day report. */
 export const hourBars = ({ hourly, previous }, dayStartHour) =>
-  tradingHours([hourly, previous.hourly], dayStartHour, 10).map((hour) => ({
+  tradingHours([hourly, previous.hourly], dayStartHour).map((hour) => ({
     label: String(hour),
     name: `${hourLabel(hour)}–${hourLabel(hour + 1)}`,
     value: hourly[hour].revenue,

@@ -23,7 +23,13 @@ export function TextField({ label, icon, suffix, error, hint, isSecret, onBlur, 
   const [isRevealed, setIsRevealed] = useState(false);
   return (
     <Labelled label={label} error={error} hint={hint}>
-      <Row style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <Row
+        style={[
+          styles.box,
+          isFocused && (error ? styles.focusedInvalid : styles.focused),
+          Boolean(error) && styles.invalid,
+        ]}
+      >
         {icon && <Icon name={icon} tone="title" />}
         <TextInput
           aria-label={label}

@@ -14,6 +14,7 @@ export const useFieldStyles = themedStyles((theme) => ({
   },
   focused: { borderColor: theme.primary, boxShadow: `0 0 0 1px ${theme.primary}` },
   invalid: { borderColor: theme.danger },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${theme.danger}` },
   // Safari zooms in on a field with smaller text. The box shows the focus, so the field needs no outline.
   input: {
     flex: 1,

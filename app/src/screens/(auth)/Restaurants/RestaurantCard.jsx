@@ -17,7 +17,7 @@ function Spark({ hourly, dayStartHour }) {
   if (peak <= 0) return null;
   return (
     <Row gap={2} align="flex-end" justify="flex-end" style={styles.spark}>
-      {tradingHours([hourly], dayStartHour, 1).map((hour) => (
+      {tradingHours([hourly], dayStartHour).map((hour) => (
         <View
           key={hour}
           style={[styles.sparkBar, { height: Math.max(2, (hourly[hour].revenue / peak) * SPARK_HEIGHT) }]}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../../../components/atoms';
@@ -17,11 +18,12 @@ function OfflineStrip({ utcOffset }) {
 
 /** The header, then the offline bar or else `strip`, then the screen, clear of the device's edges. */
 export function Frame({ header, strip, utcOffset, hasBottomTabs, children }) {
+  const [isFocused, isOffline] = [useIsFocused(), useIsOffline()];
   const { left, right, bottom } = useSafeAreaInsets();
   return (
     <Column fill>
       {header}
-      {useIsOffline() ? <OfflineStrip utcOffset={utcOffset} /> : strip}
+      {isFocused && (isOffline ? <OfflineStrip utcOffset={utcOffset} /> : strip)}
       <Column
         fill
         role="main"

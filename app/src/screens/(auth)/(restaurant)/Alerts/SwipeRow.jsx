@@ -39,7 +39,7 @@ export function SwipeRow({ alert, isSelected, onPress }) {
       ref={row}
       enabled={!alert.read}
       overshootRight={false}
-      containerStyle={!alert.read && styles.behindRow}
+      containerStyle={styles.swipeable}
       renderRightActions={alert.read ? undefined : renderAction}
       onSwipeableOpenStartDrag={() => (isDragging.current = true)}
       onSwipeableClose={() => (isDragging.current = false)}

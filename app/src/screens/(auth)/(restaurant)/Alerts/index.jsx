@@ -11,6 +11,7 @@ import {
 import { markAllRead } from '../../../../sync/changeQueue';
 import { useLiveList, useUnreadCount } from '../../../../sync/useLive';
 import { ALERT_KINDS } from '../../../../utils/kinds';
+import { useLayout } from '../../../../utils/layout';
 import { dayLabel } from '../../../../utils/time';
 import { useDialog } from '../../../../utils/useDialog';
 import { PermissionOffer } from '../../shell/PermissionOffer';
@@ -38,6 +39,7 @@ export function AlertsScreen() {
   const { items, lastAlertSeq } = query.data ?? {};
   const shownId = useShownId(alertId, items, dotted(type, unread));
   const [open, unreadCount] = [useOpen(), useUnreadCount(restaurant.id)];
+  const { isPhone } = useLayout();
   const [typeDialog, chooseType] = useDialog(OptionDialog, {
     title: 'Type',
     options: TYPES,
@@ -75,7 +77,7 @@ export function AlertsScreen() {
           disabled={!items || unreadCount === 0}
           onPress={() => markAllRead(restaurant.id, lastAlertSeq)}
         />
-        <Chip icon="eye-outline" label="Loss watch" onPress={() => open.screen('LossWatch')} />
+        {isPhone && <Chip icon="eye-outline" label="Loss watch" onPress={() => open.screen('LossWatch')} />}
       </Choices>
       <PermissionOffer />
       <EndlessList

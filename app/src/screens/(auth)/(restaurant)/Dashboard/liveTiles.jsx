@@ -100,7 +100,8 @@ export function LowStockTile(props) {
       value={lowStock}
       suffix={lowStock === 1 ? 'item' : 'items'}
       caption={
-        lowProducts.concat(unnamed > 0 ? `${unnamed} more` : []).join(', ') || 'Nothing is below its minimum'
+        lowProducts.concat(unnamed > 0 ? `${unnamed}\u00a0more` : []).join(', ') ||
+        'Nothing is below its minimum'
       }
     />
   );

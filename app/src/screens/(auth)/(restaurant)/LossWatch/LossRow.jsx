@@ -9,7 +9,8 @@ import { EntriesDialog } from './EntriesDialog';
 /** "1.2%", or nothing in a period with no revenue. */
 export function shareOfRevenue(amount, { revenue }) {
   const share = percentOf(amount, revenue);
-  return share === null ? null : `${share}%`;
+  if (share === null) return null;
+  return share === 0 && amount > 0 ? 'under 0.1%' : `${share}%`;
 }
 
 /** A measure's row, which opens the entries behind it. */

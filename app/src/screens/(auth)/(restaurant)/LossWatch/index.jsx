@@ -1,7 +1,6 @@
 import { LOSS_WATCH_DAYS } from '@tillsight/core/periods';
-import { dotted } from '@tillsight/core/text';
-import { AppText, Card, Column, Figure } from '../../../../components/atoms';
-import { Choices, Columns, ListRow, Loadable, Page, TrendPill } from '../../../../components/molecules';
+import { AppText, Card, Column, Figure, Pill } from '../../../../components/atoms';
+import { Choices, Columns, ListRow, Loadable, Page } from '../../../../components/molecules';
 import { useLive } from '../../../../sync/useLive';
 import { LOSS_KINDS, NOT_SENT } from '../../../../utils/kinds';
 import { useParams, useRestaurant } from '../context';
@@ -13,17 +12,18 @@ function Totals({ watch }) {
   const { money, sent } = useRestaurant();
   const { days, total, measures, previous } = watch;
   const share = shareOfRevenue(total, watch);
-  const earlier = (amount) => [money(amount), shareOfRevenue(amount, previous)].filter(Boolean).join(', ');
+  const earlier = (amount) =>
+    `${money(amount)}${previous.revenue > 0 ? ` (${shareOfRevenue(amount, previous)})` : ''}`;
   const isKnown = (measure) => measure !== 'cashShortfalls' || (sent.cashReports && sent.cashMovements);
   return (
     <Card style={{ paddingBottom: 8 }}>
       <Column gap="xs">
         <AppText variant="label">Given away or lost in the last {days} days</AppText>
         <Figure size={40} value={money(total)}>
-          <TrendPill now={total} before={previous.total} isRiseGood={false} />
+          {share && <Pill label={`${share} of revenue`} />}
         </Figure>
         <AppText variant="caption">
-          {dotted(share && `${share} of revenue`, `the ${days} days before: ${earlier(previous.total)}`)}
+          against {earlier(previous.total)} in the {days} days before
         </AppText>
       </Column>
       <Column>
@@ -34,7 +34,7 @@ function Totals({ watch }) {
               measure={measure}
               total={measures[measure]}
               range={watch}
-              before={`before: ${earlier(previous.measures[measure].amount)}`}
+              before={`${earlier(previous.measures[measure].amount)} before`}
             />
           ) : (
             <ListRow

@@ -2,14 +2,14 @@ import { amountText, negated, sum } from '@tillsight/core/money';
 import { scaleLinear } from 'd3-scale';
 import { View } from 'react-native';
 import { AppText, Column, Row } from '../../../../components/atoms';
+import { useLayout } from '../../../../utils/layout';
 import { useTheme } from '../../../../utils/theme';
 import { useRestaurant } from '../context';
 
-const bar = { height: 20, borderRadius: 6 };
-
 /** From revenue to profit. Each bar starts where the one above it ends. */
 export function Waterfall({ report }) {
-  const [theme, { money }] = [useTheme(), useRestaurant()];
+  const [theme, { money }, { isPhone }] = [useTheme(), useRestaurant(), useLayout()];
+  const bar = { height: report.days || isPhone ? 20 : 52, borderRadius: 8 };
   const changes = [
     ['Revenue', report.revenue, 'primary'],
     ['Cost of goods', negated(report.costOfGoods), 'borderStrong'],

@@ -15,7 +15,7 @@ function Overview({ report }) {
   const share = percentOf(report.profit, report.revenue);
   const missing = missingCostsNote(report);
   return (
-    <Card grow gap="lg">
+    <Card gap="lg">
       <Headline
         name="profit"
         title="Profit"

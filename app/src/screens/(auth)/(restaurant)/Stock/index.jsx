@@ -21,7 +21,8 @@ import { ProductDetail } from './ProductDetail';
 function ProductRow({ product, ...props }) {
   const { name, quantity, unit, minLevel, low } = product;
   const level = levelOf(product);
-  const highlight = { borderColor: useTheme()[level.tone], borderLeftWidth: 4, paddingLeft: 11 };
+  const theme = useTheme();
+  const highlight = { borderColor: theme[level.tone], backgroundColor: theme[`${level.tone}Fill`] };
   return (
     <RowCard
       testID="product-row"

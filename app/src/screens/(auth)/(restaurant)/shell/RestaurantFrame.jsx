@@ -112,6 +112,9 @@ export function RestaurantFrame({ state, descriptors, children }) {
       onSwitch={openSwitcher}
     >
       {!isPhone && stepper}
+      {!isPhone && route.name === 'Alerts' && (
+        <HeaderPill icon="eye-outline" label="Loss watch" onPress={() => navigation.navigate('LossWatch')} />
+      )}
       {!isOffline && status && (
         <HeaderPill
           {...PILLS[status]}

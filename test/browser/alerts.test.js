@@ -1,0 +1,120 @@
+// On the production build, which has no push channel.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { askForDiscount } from '../pos/live.js';
+import { createTrade } from '../pos/trade.js';
+import { newRestaurant } from '../support/api.js';
+import { appSuite } from '../support/appSuite.js';
+import { assertHas, eventually } from '../support/checks.js';
+
+const { server, openAt } = await appSuite();
+
+const deletion = (restaurant, number) => restaurant.event('bill_deleted', { id: number, number, total: 10 });
+const unreadIs = (app, count) => app.sees(new RegExp(`^Unread ${count}$`));
+
+test('an alert at another restaurant is announced, a tap opens it, and old alerts are not replayed', async (t) => {
+  const grill = await newRestaurant(server);
+  const cafe = await grill.owner.link({ name: 'Café Lumen' });
+  await grill.post(deletion(grill, 1));
+  const app = await openAt(t, grill, 'tables');
+  await app.button('1 unread alert in all').waitFor();
+  await cafe.post(deletion(cafe, 2));
+  await app.sees('Café Lumen', app.part('banner'));
+  assert.equal(await app.part('banner').count(), 1);
+  await app.button('2 unread alerts in all').waitFor();
+  await app.press('Bill 2 deleted');
+  await app.sees('Bill 2 deleted', app.part('detail'));
+  assert.ok(app.page.url().includes(cafe.id));
+
+  await grill.post(Array.from({ length: 40 }, (_, index) => deletion(grill, 100 + index)));
+  await app.sees('40 alerts at Harbour Grill');
+  assert.equal(await app.part('banner').count(), 1);
+});
+
+test('behind other windows, an alert is a system notification', async (t) => {
+  const restaurant = await newRestaurant(server);
+  const before = (page) => page.addInitScript(() => (document.hasFocus = () => false));
+  const app = await openAt(t, restaurant, 'dashboard', {
+    serviceWorkers: 'allow',
+    permissions: ['notifications'],
+    before,
+  });
+  await app.page.evaluate(() => navigator.serviceWorker.ready);
+  await restaurant.post(deletion(restaurant, 7));
+  await app.part('banner').waitFor();
+  const titles = () =>
+    app.page.evaluate(async () =>
+      (await (await navigator.serviceWorker.ready).getNotifications()).map(({ title }) => title),
+    );
+  await eventually(async () => assert.deepEqual(await titles(), ['Bill 7 deleted']));
+});
+
+test('a swipe marks one read and "Mark all read" the rest, on both devices', async (t) => {
+  const restaurant = await newRestaurant(server);
+  for (const number of [1, 2, 3]) await restaurant.post(deletion(restaurant, number));
+  const other = await openAt(t, restaurant, 'alerts', { owner: await restaurant.owner.signInAgain() });
+  const app = await openAt(t, restaurant, 'alerts', { permissions: ['notifications'] });
+  await unreadIs(app, 3);
+  await app.button('Bill 2 deleted').hover();
+  const { x, y } = await app.button('Bill 2 deleted').boundingBox();
+  await app.page.mouse.down();
+  await app.page.mouse.move(x + 40, y + 30, { steps: 12 });
+  await app.page.mouse.up();
+  for (const device of [app, other]) await unreadIs(device, 2);
+  assertHas(await restaurant.readAll('alerts'), [{ read: false }, { read: true }, { read: false }]);
+  await app.sees('Bill 3 deleted', app.part('detail'));
+  await eventually(async () => {
+    await app.press('Bill 2 deleted');
+    assert.match(await app.part('detail').textContent(), /Bill 2 deleted/);
+  });
+  await app.press('Mark all read');
+  for (const device of [app, other]) await unreadIs(device, 0);
+});
+
+test('a note saves itself, and can be edited and deleted', async (t) => {
+  const restaurant = await newRestaurant(server);
+  await restaurant.send('dish_removed', { billId: 'b', dishName: 'Soup' });
+  const app = await openAt(t, restaurant, 'alerts');
+  const noteIs = (note) => eventually(async () => assertHas(await restaurant.readAll('alerts'), [{ note }]));
+  await app.sees('Bill not received yet');
+  await app.field('Your note').fill('Ask why.');
+  await app.sees('8 / 500');
+  await app.sees('Note saved at 20:30');
+  await app.field('Your note').fill('x'.repeat(503));
+  await app.sees('Shorten it by 3');
+  await noteIs('x'.repeat(500));
+  await app.press('Delete note');
+  await app.press(/^Delete$/);
+  await noteIs(null);
+  await restaurant.send('bill_opened', { id: 'b', number: 9 });
+  await app.sees('Open bill 9');
+});
+
+test('the till asks, the owner approves from the banner, and the bill’s total changes', async (t) => {
+  const restaurant = await newRestaurant(server);
+  const app = await openAt(t, restaurant, 'bills');
+  const asking = askForDiscount({ till: restaurant.till, trade: createTrade(), clock: server.clock });
+  await app.figureIs('bill-total', '€83.00');
+  await app.sees('Bill 2001 stands at €83.00', app.part('banner'));
+  await app.sees(/\d:\d\d left/, app.part('banner'));
+  await app.press('Approve');
+  assert.equal(await asking, 'approved');
+  await app.figureIs('bill-total', '€66.40');
+  await app.sees('You approved the discount', app.part('detail'));
+});
+
+test('a setting that fails to save is undone, and a denied permission is explained', async (t) => {
+  const before = (page) =>
+    page.addInitScript(() => Object.defineProperty(Notification, 'permission', { value: 'denied' }));
+  const app = await openAt(t, await newRestaurant(server), 'settings', { before });
+  await app.sees('select the icon left of the address bar');
+  await app.press('Send a test notification');
+  await app.sees('Test notification', app.part('banner'));
+
+  await app.page.route('**/settings', (route) =>
+    route.fulfill({ status: 500, json: { error: { code: 'unexpected', message: 'It broke.' } } }),
+  );
+  await app.page.getByRole('switch', { name: 'Write-offs' }).click();
+  await app.sees('That change wasn’t saved, so it was undone.');
+  await app.page.getByRole('switch', { name: 'Write-offs', checked: true }).waitFor();
+});
