@@ -30,12 +30,13 @@ export async function createServer({
 
   // What every part of the server is handed.
   const context = { config, clock, log, pushChannel, stopping: stop.signal, db: connectDatabase(config) };
+  context.patientDb = connectDatabase(config, { isPatient: true });
   context.mailer = createMailer(context);
   context.limits = createAccountLimits(context);
   context.gate = createGate(context);
   context.intake = createIntakeQueue(context);
   const jobs = createJobs(context);
-  await migrate(context.db, jobs.workerOptions);
+  await migrate(context.patientDb, jobs.workerOptions);
   context.feed = createFeed(context);
 
   const server = createHttpServer(createApp(context, { extraRoutes, webRoot }));
@@ -54,9 +55,9 @@ export async function createServer({
     async close() {
       stop.abort();
       const sweep = setInterval(() => server.closeIdleConnections(), 100);
-      await Promise.all([context.feed.close(), jobs.stop()]);
+      await Promise.all([context.feed.close(), jobs.finish()]);
       clearInterval(sweep);
-      await context.db.sequelize.close();
+      await Promise.all([context.db, context.patientDb].map(({ sequelize }) => sequelize.close()));
     },
   };
 }

@@ -28,11 +28,11 @@ export async function succeeds(reply) {
 }
 
 /** A linked restaurant, from its owner's side and its till's. */
-export function restaurantHandle({ url, clock = Date }, owner, restaurant) {
+export function restaurantHandle({ url, clock = Date, closed }, owner, restaurant) {
   const path = `/restaurants/${restaurant.id}`;
   const call = (route, ...rest) => owner.call(route.replace(' ', ` ${path}`).replace(/\/$/, ''), ...rest);
   const read = (subpath) => succeeds(call(`GET /${subpath}`));
-  const till = createTill({ url, code: restaurant.linkCode, longestWaitMs: 100 });
+  const till = createTill({ url, code: restaurant.linkCode, longestWaitMs: 100, signal: closed });
   const event = (type, data, occurredAt = new Date(clock.now()).toISOString()) => ({
     id: randomUUID(),
     type,

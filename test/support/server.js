@@ -42,12 +42,15 @@ export async function startServer({
     clock,
     ...parts,
   });
+  const closing = new AbortController();
   return {
     ...server,
+    closed: closing.signal,
     clock,
     database,
     inbox,
     async close() {
+      closing.abort();
       await server.close();
       if (!sharedInbox) await inbox.close();
       if (!shared) await database.drop();

@@ -1,5 +1,7 @@
 import { spawn } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
+import net from 'node:net';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { SERVER_SECRET } from './server.js';
@@ -37,4 +39,11 @@ export async function startProcess(settings, { entry = PRODUCTION_ENTRY, nodeOpt
     return exited;
   };
   return { url, child, lines, stop };
+}
+
+/** A free port below the range that the system hands out, so that nothing takes it while a server restarts. */
+export async function sparePort() {
+  const port = randomInt(15_000, 30_000);
+  const probe = net.createServer().listen(port, '127.0.0.1');
+  return once(probe, 'listening').then(() => once(probe.close(), 'close').then(() => port), sparePort);
 }

@@ -77,13 +77,17 @@ useSession.subscribe(({ token }, before) => {
 /** Rewrites cached replies, without making them look newly read. */
 export function editCached(predicate, edit) {
   for (const { queryKey, state } of queries.findAll({ predicate })) {
-    if (state.data !== undefined) queryClient.setQueryData(queryKey, edit(state.data), { updatedAt: state.dataUpdatedAt });
+    if (state.data !== undefined)
+      queryClient.setQueryData(queryKey, edit(state.data), { updatedAt: state.dataUpdatedAt });
   }
 }
 
 /** Drops what is kept of restaurants that no longer exist. */
 export function forgetRestaurants(isGone) {
-  editCached(({ queryKey: [, path] }) => path === '/restaurants', ({ items }) => ({ items: items.filter(({ id }) => !isGone(id)) }));
+  editCached(
+    ({ queryKey: [, path] }) => path === '/restaurants',
+    ({ items }) => ({ items: items.filter(({ id }) => !isGone(id)) }),
+  );
   queryClient.removeQueries({
     type: 'inactive',
     predicate: (query) => Boolean(restaurantIdOf(query)) && isGone(restaurantIdOf(query)),

@@ -11,13 +11,16 @@ export function tradingHours(days, dayStartHour) {
   return hours.slice(first, Math.max(hours.findLastIndex(hasTrade) + 1, first + FEWEST_HOURS));
 }
 
+/** Whether a period had any sales, and so is worth comparing with. */
+export const hadTrade = ({ hourly, days }) => (hourly ?? days).some(({ revenue }) => Number(revenue) !== 0);
+
 /** The bars of a day report. */
 export const hourBars = ({ hourly, previous }, dayStartHour) =>
   tradingHours([hourly, previous.hourly], dayStartHour).map((hour) => ({
     label: String(hour),
     name: `${hourLabel(hour)}–${hourLabel(hour + 1)}`,
     value: hourly[hour].revenue,
-    previous: previous.hourly[hour].revenue,
+    previous: hadTrade(previous) ? previous.hourly[hour].revenue : undefined,
     isCurrent: Number(previous.until?.time.slice(0, 2)) === hour,
   }));
 
@@ -27,7 +30,7 @@ export const dayBars = ({ period, days, previous }, figure, today, openDay) =>
     label: formatDate(day.date, period === 'week' ? 'ddd' : 'D'),
     name: formatDate(day.date, 'ddd D MMM'),
     value: day[figure],
-    previous: previous.days[index]?.[figure],
+    previous: hadTrade(previous) ? previous.days[index]?.[figure] : undefined,
     isCurrent: day.date === today,
     onOpen: day.date <= today ? () => openDay(day.date) : undefined,
   }));

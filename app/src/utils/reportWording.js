@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@tillsight/core/limits';
 import { formatDate } from '@tillsight/core/periods';
 import { counted } from '@tillsight/core/text';
+import { hadTrade } from './chartBars';
 import { LOSS_KINDS } from './kinds';
 import { durationLabel } from './time';
 
@@ -14,6 +15,7 @@ export function previousName(period, { from, until }) {
 
 /** "against €3,780.00 last Friday by 20:30" */
 export function comparison(period, previous, figure) {
+  if (!hadTrade(previous)) return `No sales ${previousName(period, previous)} to compare with`;
   const { until } = previous;
   const day =
     until &&

@@ -57,7 +57,7 @@ export async function deleteAccount(context, session, password) {
   const { db } = context;
   const { ownerId } = session;
   await checkPassword(context, await ownerOf(context, session), session, 'password', password);
-  await db.transaction(async (transaction) => {
+  await context.patientDb.transaction(async (transaction) => {
     await db.Owner.findByPk(ownerId, { lock: true, transaction });
     await eraseRestaurants(db, { ownerId }, transaction);
     await endSessions(context, { ownerId }, transaction);

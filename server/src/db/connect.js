@@ -3,16 +3,37 @@ import pg from 'pg';
 import { ConnectionError, Sequelize } from 'sequelize';
 import { defineModels } from './models.js';
 
-const CONNECTION = { connectionTimeoutMillis: 3000, keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
+const CONNECTION = {
+  connectionTimeoutMillis: 3000,
+  query_timeout: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
-export function connectDatabase({ databaseUrl, databasePoolSize }) {
+const SESSION_SETTINGS = [
+  // Our statements are short and indexed. Compiling them, or planning them for spinning disks, only slows them.
+  'jit=off',
+  'random_page_cost=1.1',
+  'lock_timeout=4s',
+  // A process that vanishes must not keep its restaurants locked.
+  'idle_in_transaction_session_timeout=60s',
+];
+
+/**
+ * Sequelize and its models. A statement is given up after 10 seconds, so that a silent database gives 503s.
+ * A few `isPatient` connections have no such limit, for migrations, refiling and erasing.
+ */
+export function connectDatabase({ databaseUrl, databasePoolSize }, { isPatient = false } = {}) {
   const sequelize = new Sequelize(databaseUrl, {
     logging: false,
     define: { underscored: true, timestamps: false },
     query: { raw: true },
-    pool: { max: databasePoolSize, acquire: 5000 },
-    // Our statements are short and indexed. Compiling them, or planning them for spinning disks, only slows them.
-    dialectOptions: { ...CONNECTION, options: '-c jit=off -c random_page_cost=1.1 -c lock_timeout=4s' },
+    pool: { max: isPatient ? 3 : databasePoolSize, acquire: 5000 },
+    dialectOptions: {
+      ...CONNECTION,
+      query_timeout: isPatient ? 0 : CONNECTION.query_timeout,
+      options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
+    },
   });
 
   /** Runs SQL with `$name` parameters, and gives its rows with camelCase fields and instants in milliseconds. */
@@ -49,7 +70,7 @@ export function createPool({ config, log }, max) {
 
 // Connection failures, deadlocks, exhausted resources, lock timeouts and shutdowns.
 const PASSING_SQL_STATE = /^(08|40|53|55P03|57|25006)/;
-const LOST_CONNECTION = /ECONN|EPIPE|ETIMEDOUT|Connection terminated|not queryable/;
+const LOST_CONNECTION = /ECONN|EPIPE|ETIMEDOUT|Connection terminated|not queryable|read timeout/;
 
 /** Whether an error means "the database can't answer now", so that the same request may succeed later. */
 export function isDatabaseUnavailable(error) {

@@ -15,9 +15,13 @@ export async function migrate({ sequelize }, workerOptions) {
     logger: undefined,
   });
   await sequelize.transaction(async (transaction) => {
-    await sequelize.query(`SET LOCAL lock_timeout = 0; SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`, {
-      transaction,
-    });
+    await sequelize.query(
+      `SET LOCAL lock_timeout = 0; SET LOCAL idle_in_transaction_session_timeout = 0;
+       SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`,
+      {
+        transaction,
+      },
+    );
     await runMigrations(workerOptions);
     await umzug.up();
   });

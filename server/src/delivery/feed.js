@@ -15,18 +15,23 @@ const ownerRoom = (id) => `owner:${id}`;
 const sessionRoom = (id) => `session:${id}`;
 
 function createAdapterPool(context) {
-  const pool = createPool(context, 3);
+  const pool = createPool(context, 4);
   // The adapter replaces a listening connection that was cut, but never gives it back.
   const held = new Set();
   pool.on('acquire', (client) => held.add(client));
   pool.on('release', (_error, client) => held.delete(client));
   pool.on('connect', (client) => client.on('end', () => held.has(client) && client.release(true)));
-  return pool;
+  const endPool = () => {
+    const ending = pool.end();
+    for (const client of held) client.end();
+    return ending;
+  };
+  return { pool, endPool };
 }
 
 /** The live feed: tells an owner's sockets, on every process, that a restaurant has changed. It carries no figures. */
 export function createFeed(context) {
-  const pool = createAdapterPool(context);
+  const { pool, endPool } = createAdapterPool(context);
   const io = new Server({
     adapter: createAdapter(pool),
     serveClient: false,
@@ -81,7 +86,7 @@ export function createFeed(context) {
     /** Also closes the HTTP server, once its requests are answered. */
     async close() {
       await io.close();
-      await pool.end();
+      await endPool();
     },
   };
 }

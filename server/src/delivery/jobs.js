@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run } from 'graphile-worker';
 import { endIdleSessions } from '../accounts/sessions.js';
 import { createPool } from '../db/connect.js';
@@ -7,6 +8,8 @@ import { sendDueSilenceNotices } from './mail/silenceMail.js';
 import { sendDueSummaries } from './mail/summaryMail.js';
 import { sendDuePushes } from './push.js';
 import { wakeJob } from './wakeJob.js';
+
+const RESTART_AFTER_MS = 1000;
 
 // Each group has workers of its own, so that a hung mail server delays no push, and a round of summaries no code.
 const WORKER_GROUPS = [
@@ -24,17 +27,19 @@ const WORKER_GROUPS = [
 ];
 
 export function createJobs(context) {
-  const { db, log } = context;
+  const { db, log, stopping } = context;
   const pgPool = createPool(context, WORKER_GROUPS.length + 2);
   const logger = new Logger(() => (level, message) => log[level === 'error' ? 'warn' : 'debug'](message));
   const workerOptions = { pgPool, logger, noHandleSignals: true };
   const tasks = WORKER_GROUPS.flatMap((group) => Object.entries(group.tasks));
-  let runners = [];
+  let supervisors = [];
 
   const startGroup = (group) =>
     run({
       ...workerOptions,
       concurrency: group.concurrency,
+      // Unbatched, a connection lost while a job is being completed is an unhandled rejection, which ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       taskList: Object.fromEntries(
         Object.entries(group.tasks).map(([name, task]) => [name, () => task(context)]),
       ),
@@ -43,12 +48,29 @@ export function createJobs(context) {
         .join('\n'),
     });
 
+  // Batched, the same loss stops the group's runner, so it is started again.
+  async function supervise(group) {
+    while (!stopping.aborted) {
+      try {
+        const runner = await startGroup(group);
+        const ended = new AbortController();
+        const stop = () => runner.stop().catch(() => {});
+        if (stopping.aborted) stop();
+        else stopping.addEventListener('abort', stop, { signal: ended.signal });
+        await runner.promise.finally(() => ended.abort());
+      } catch (error) {
+        log.warn({ error }, 'The job workers stopped, and will be started again');
+      }
+      if (!stopping.aborted) await sleep(RESTART_AFTER_MS);
+    }
+  }
+
   return {
     workerOptions,
 
     async start() {
-      runners = await Promise.all(WORKER_GROUPS.map(startGroup));
       for (const [name] of tasks) await wakeJob(db, name);
+      supervisors = WORKER_GROUPS.map(supervise);
     },
 
     /** Does at once what the workers do every minute. */
@@ -56,8 +78,9 @@ export function createJobs(context) {
       for (const [, task] of tasks) await task(context);
     },
 
-    async stop() {
-      await Promise.all(runners.map((runner) => runner.stop()));
+    /** Waits for the jobs in hand, once the server is stopping. */
+    async finish() {
+      await Promise.all(supervisors);
       await pgPool.end();
     },
   };

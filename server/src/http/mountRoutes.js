@@ -4,7 +4,7 @@ import { firstIssue, notJson, tooLarge } from '../errors.js';
 import { identifyCaller } from './access.js';
 
 function parse(schema, input) {
-  const { data, error } = schema.safeParse(input);
+  const { data, error } = schema.safeParse(input, { error: () => 'Send a JSON object.' });
   if (error) throw firstIssue(error);
   return data;
 }

@@ -1,6 +1,5 @@
-import { ConnectionError } from 'sequelize';
 import { wakeJob } from '../delivery/wakeJob.js';
-import { badLinkCode, unavailable } from '../errors.js';
+import { badLinkCode } from '../errors.js';
 import { calendarOf } from '../ledger/calendar.js';
 import { fileEvents } from './filing/fileEvents.js';
 import { startFiling } from './filing/filing.js';
@@ -56,10 +55,7 @@ export async function commitRequests(context, requests, { waitForLocks }) {
     return { outcomes, changed: new Set(news.map(({ restaurant }) => restaurant)) };
   }
 
-  const { outcomes, changed } = await db.transaction(store).catch((error) => {
-    // With no connection to be had, trying the requests one by one would only keep them waiting.
-    throw error instanceof ConnectionError ? unavailable() : error;
-  });
+  const { outcomes, changed } = await db.transaction(store);
   feed.changed(...changed);
   return outcomes;
 }

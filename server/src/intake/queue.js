@@ -1,3 +1,4 @@
+import { isDatabaseUnavailable } from '../db/connect.js';
 import { ApiError, unavailable } from '../errors.js';
 import { commitRequests } from './commit.js';
 
@@ -9,6 +10,9 @@ const SMALL_REQUEST = 20;
 const WORTH_ANOTHER_TRANSACTION = 12;
 const MAX_SHARED_EVENTS = 500;
 const MAX_WAITING_EVENTS = 50_000;
+
+// Any other failure of a shared transaction may be one request's fault, so each is tried again alone.
+const isFinal = (error) => error instanceof ApiError || (error && isDatabaseUnavailable(error));
 
 export function createIntakeQueue(context) {
   const running = { shared: 0, alone: 0 };
@@ -43,7 +47,7 @@ export function createIntakeQueue(context) {
     requests.forEach((request, index) => {
       const { results, error } = outcomes[index];
       if (results) request.resolve(results);
-      else if (lane === 'alone' || error instanceof ApiError) request.reject(error);
+      else if (lane === 'alone' || isFinal(error)) request.reject(error);
       else again.push({ ...request, lane: 'alone' });
     });
 

@@ -22,12 +22,12 @@ function present(restaurant, { id, registerId, at, amount, counted, staffName, .
 const LAST_REPORTS = `cash_states s JOIN cash_reports r ON (r.id, r.restaurant_id) = (s.report_id, s.restaurant_id)
   WHERE s.restaurant_id = $restaurantId`;
 
-const CASH_TAKINGS = `SELECT coalesce(sum(amount), 0) FROM daily_tallies
-  WHERE restaurant_id = $restaurantId AND dimension = 'method' AND key = 'cash'`;
+const takingsSql = (method) => `SELECT coalesce(sum(amount), 0) FROM daily_tallies
+  WHERE restaurant_id = $restaurantId AND dimension = 'method' AND key = '${method}'`;
 
 async function cashSalesAfter(restaurant, at) {
   const [{ amount }] = await restaurant.select(
-    `SELECT coalesce(sum(cash_taken), 0) + (${CASH_TAKINGS} AND date > $date) AS amount FROM bills
+    `SELECT coalesce(sum(cash_taken), 0) + (${takingsSql('cash')} AND date > $date) AS amount FROM bills
      WHERE restaurant_id = $restaurantId AND date = $date AND listed_at > $at AND status = 'paid'`,
     { date: restaurant.calendar.dayOf(at), at: new Date(at) },
   );
@@ -66,12 +66,16 @@ export async function cashCountsOn(restaurant, date) {
 }
 
 export async function cashReport(restaurant, { date = restaurant.today }) {
-  const [now, counts, [{ takings }]] = await Promise.all([
+  const [now, counts, [{ takings, unknown }]] = await Promise.all([
     cashNow(restaurant),
     cashCountsOn(restaurant, date),
-    restaurant.select(`SELECT (${CASH_TAKINGS} AND date = $date) AS takings`, { date }),
+    restaurant.select(
+      `SELECT (${takingsSql('cash')} AND date = $date) AS takings,
+         (${takingsSql('unknown')} AND date = $date) AS unknown`,
+      { date },
+    ),
   ]);
-  return { date, ...now, counts, cashTakings: amountText(takings) };
+  return { date, ...now, counts, cashTakings: amountText(takings), takingsWithNoMethod: amountText(unknown) };
 }
 
 export const movementPage = pageQuery(cursorValue.instant, cursorValue.text);

@@ -10,7 +10,7 @@ import { lowStock } from './products.js';
 import { rolesOnDuty } from './shifts.js';
 import { readTables } from './tables.js';
 
-const LATEST_ALERTS = 8;
+const LATEST_ALERTS = 5;
 const LOW_PRODUCTS_NAMED = 2;
 
 export async function openBillsOf(restaurant) {

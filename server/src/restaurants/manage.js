@@ -38,8 +38,8 @@ export async function regenerateLinkCode({ config, db }, { id }) {
 }
 
 export async function changeRestaurant(context, { id }, changes) {
-  const { db, feed } = context;
-  const restaurant = await db.transaction(async (transaction) => {
+  const { db, patientDb, feed } = context;
+  const restaurant = await patientDb.transaction(async (transaction) => {
     const before = orNotFound(await db.Restaurant.findByPk(id, { lock: true, transaction }));
     const after = restaurantView(context, { ...before, ...changes });
     await db.Restaurant.update(changes, { where: { id }, transaction });
@@ -69,7 +69,7 @@ export async function eraseRestaurants(db, where, transaction) {
   await db.Restaurant.destroy({ where: { id: ids }, transaction });
 }
 
-export async function deleteRestaurant({ db, feed }, restaurant) {
-  await db.transaction((transaction) => eraseRestaurants(db, { id: restaurant.id }, transaction));
+export async function deleteRestaurant({ db, patientDb, feed }, restaurant) {
+  await patientDb.transaction((transaction) => eraseRestaurants(db, { id: restaurant.id }, transaction));
   feed.changed(restaurant);
 }

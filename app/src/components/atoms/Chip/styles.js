@@ -13,5 +13,6 @@ export const useStyles = themedStyles((theme) => ({
     borderColor: theme.borderStrong,
     backgroundColor: theme.card,
   },
+  narrow: { minWidth: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 8 },
   active: { borderColor: theme.primary, backgroundColor: theme.primary },
 }));

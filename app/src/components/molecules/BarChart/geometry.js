@@ -11,8 +11,11 @@ const ROOM_PER_LABEL = 26;
 export function chartGeometry(bars, { width, height }, money) {
   const values = bars.flatMap(({ value, previous }) => [Number(value), Number(previous ?? 0)]);
   const [lowest, highest] = [Math.min(0, ...values), Math.max(0, ...values)];
-  const y = scaleLinear([lowest, lowest === highest ? 100 : highest], [height - AXIS_HEIGHT, TOP]).nice(4);
-  const ticks = y.ticks(4).map((value) => ({ y: y(value), label: money(value) }));
+  const tickCount = height < 200 ? 3 : 4;
+  const y = scaleLinear([lowest, lowest === highest ? 100 : highest], [height - AXIS_HEIGHT, TOP]).nice(
+    tickCount,
+  );
+  const ticks = y.ticks(tickCount).map((value) => ({ y: y(value), label: money(value) }));
   const left = Math.max(...ticks.map(({ label }) => label.length)) * CHARACTER_WIDTH + 12;
   const x = scaleBand([...bars.keys()], [left, width]);
   const slot = x.bandwidth();

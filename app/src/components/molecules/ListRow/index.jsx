@@ -1,3 +1,4 @@
+import { useLayout } from '../../../utils/layout';
 import { AppText, Card, Column, Icon, IconTile, Touchable } from '../../atoms';
 import { useStyles } from './styles';
 
@@ -18,30 +19,33 @@ function Cells({
   return (
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
-      <Column fill>
-        <AppText variant="strong" tone={titleTone} weight={weight} lines={lines}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="caption" lines={lines}>
-            {subtitle}
+      {/* A long amount drops under the title, and does not squeeze it. */}
+      <Row fill wrap justify="flex-end" style={{ columnGap: 8 }}>
+        <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: 110 * useLayout().fontScale }}>
+          <AppText variant="strong" tone={titleTone} weight={weight} lines={lines}>
+            {title}
           </AppText>
-        )}
-      </Column>
-      {value !== undefined && (
-        <Column align="flex-end" style={{ maxWidth: '55%' }}>
-          <AppText numeric variant="strong" tone={valueTone} align="right">
-            {value}
-          </AppText>
-          {typeof caption === 'string' ? (
-            <AppText numeric variant="caption" align="right">
-              {caption}
+          {Boolean(subtitle) && (
+            <AppText variant="caption" lines={lines}>
+              {subtitle}
             </AppText>
-          ) : (
-            caption
           )}
         </Column>
-      )}
+        {value !== undefined && (
+          <Column align="flex-end" style={{ maxWidth: '100%' }}>
+            <AppText numeric variant="strong" tone={valueTone} align="right">
+              {value}
+            </AppText>
+            {typeof caption === 'string' ? (
+              <AppText numeric variant="caption" align="right">
+                {caption}
+              </AppText>
+            ) : (
+              caption
+            )}
+          </Column>
+        )}
+      </Row>
       {children}
     </>
   );

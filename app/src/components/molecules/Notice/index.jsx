@@ -9,7 +9,16 @@ const ICONS = {
   muted: 'information-circle',
 };
 
-const box = { gap: SPACE.sm, padding: SPACE.md, borderRadius: RADIUS.control };
+const message = { flexGrow: 1, flexShrink: 1, flexBasis: 280 };
+const box = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  justifyContent: 'flex-end',
+  gap: SPACE.sm,
+  padding: SPACE.md,
+  borderRadius: RADIUS.control,
+};
 
 /** An inline message, shown when there is `text`. `children` are its buttons. */
 export function Notice({ text, tone = 'danger', icon = ICONS[tone], onPress, children }) {
@@ -17,7 +26,7 @@ export function Notice({ text, tone = 'danger', icon = ICONS[tone], onPress, chi
   if (!text) return null;
   return (
     <Touchable onPress={onPress} style={[box, { backgroundColor }]}>
-      <Row gap="sm" align="flex-start" role={tone === 'danger' ? 'alert' : undefined}>
+      <Row gap="sm" align="flex-start" style={message} role={tone === 'danger' ? 'alert' : undefined}>
         <Icon name={icon} tone={tone} size={19} />
         <AppText fill variant="label" weight="medium" tone={tone} style={{ lineHeight: 20 }}>
           {text}
@@ -25,7 +34,7 @@ export function Notice({ text, tone = 'danger', icon = ICONS[tone], onPress, chi
         {onPress && <Icon name="chevron-forward" tone={tone} size={18} />}
       </Row>
       {children && (
-        <Row wrap gap="md" justify="flex-end">
+        <Row wrap gap="md" justify="flex-end" style={{ flexShrink: 1 }}>
           {children}
         </Row>
       )}

@@ -11,6 +11,8 @@ import { timeLabel } from '../../../utils/time';
 import { openRestaurant } from '../navigation';
 import { SPARK_HEIGHT, useStyles } from './styles';
 
+const LONGEST_BESIDE_SPARK = 14;
+
 function Spark({ hourly, dayStartHour }) {
   const styles = useStyles();
   const peak = Math.max(...hourly.map(({ revenue }) => revenue));
@@ -38,18 +40,21 @@ export function RestaurantCard({ restaurant }) {
   const { id, name, status, currency, revenueToday, revenueYesterday } = restaurant;
   const [styles, unread, now] = [useStyles(), useUnreadCount(id), useNow()];
   const hasData = status !== 'waiting';
+  const figure = formatMoney(hasData ? revenueToday : null, currency);
   return (
     <Card grow testID="restaurant-card" onPress={() => openRestaurant(id)}>
-      <Row gap="md" style={{ flexGrow: 1 }}>
-        <IconTile name="storefront-outline" />
-        <AppText fill variant="heading" lines={2}>
-          {name}
-        </AppText>
+      <Row wrap gap="sm" style={{ flexGrow: 1 }}>
+        <Row gap="md" style={styles.name}>
+          <IconTile name="storefront-outline" />
+          <AppText variant="heading" lines={2}>
+            {name}
+          </AppText>
+        </Row>
         <Pill {...LINK_STATUSES[status]} />
       </Row>
       <Row gap="md" align="flex-end">
         <Column fill>
-          <Figure value={formatMoney(hasData ? revenueToday : null, currency)} />
+          <Figure value={figure} />
           <AppText variant="caption">
             {dotted(
               'Revenue today',
@@ -57,7 +62,7 @@ export function RestaurantCard({ restaurant }) {
             )}
           </AppText>
         </Column>
-        <Spark {...restaurant} />
+        {figure.length <= LONGEST_BESIDE_SPARK && <Spark {...restaurant} />}
       </Row>
       <Row wrap gap="sm" justify="space-between" style={styles.footer}>
         <AppText variant="caption">{lastData(restaurant, now)}</AppText>

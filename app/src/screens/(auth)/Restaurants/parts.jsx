@@ -10,7 +10,7 @@ import { NewPasswordOffer } from '../Account/password';
 import { RestaurantCard } from './RestaurantCard';
 
 // Each currency is added up by itself.
-function takingsLine(restaurants) {
+function takingsLine(restaurants, isPhone) {
   if (restaurants.length === 0) return undefined;
   const totalIn = (code) =>
     formatMoney(
@@ -18,16 +18,18 @@ function takingsLine(restaurants) {
       code,
     );
   const currencies = [...new Set(restaurants.map(({ currency }) => currency))];
-  if (currencies.length > 2) return `${restaurants.length} restaurants in ${currencies.length} currencies`;
-  return `${currencies.map(totalIn).join(' and ')} today${restaurants.length > 1 ? ` across ${counted(restaurants.length, 'restaurant')}` : ''}`;
+  if (currencies.length > (isPhone ? 1 : 2))
+    return `${restaurants.length} restaurants in ${currencies.length} currencies`;
+  return `${currencies.map(totalIn).join(' and ')} today${restaurants.length > 1 && !isPhone ? ` across ${counted(restaurants.length, 'restaurant')}` : ''}`;
 }
 
 export function RestaurantsHeader({ onLink, ...header }) {
   const navigation = useNavigation();
-  const Link = useLayout().isPhone ? HeaderButton : HeaderPill;
+  const { isPhone } = useLayout();
+  const Link = isPhone ? HeaderButton : HeaderPill;
   const restaurants = useLive(RESTAURANTS).data?.items ?? [];
   return (
-    <Header subtitle={takingsLine(restaurants)} {...header}>
+    <Header subtitle={takingsLine(restaurants, isPhone)} {...header}>
       {onLink && restaurants.length > 0 && <Link icon="add" label="Link restaurant" onPress={onLink} />}
       <HeaderButton icon="person-outline" label="Account" onPress={() => navigation.navigate('Account')} />
     </Header>

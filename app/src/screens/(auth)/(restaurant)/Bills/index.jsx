@@ -24,7 +24,13 @@ function BillRow({ bill, ...props }) {
   const { label, tone } = statusOf(bill);
   const number = (
     <View style={styles.number}>
-      <AppText numeric variant="strong" tone="primary" lines={1}>
+      <AppText
+        variant={bill.number?.length > 7 ? 'small' : 'strong'}
+        weight="semibold"
+        tone="primary"
+        align="center"
+        lines={3}
+      >
         {bill.number ?? '–'}
       </AppText>
     </View>

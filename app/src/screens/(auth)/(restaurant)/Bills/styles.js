@@ -3,7 +3,7 @@ import { SPACE, themedStyles } from '../../../../utils/theme';
 export const useStyles = themedStyles((theme) => ({
   number: {
     minWidth: 56,
-    maxWidth: 110,
+    maxWidth: 84,
     minHeight: 42,
     paddingHorizontal: SPACE.sm,
     alignItems: 'center',

@@ -41,9 +41,13 @@ function Count({ count: { registerId, staffName, occurredAt, amount, expected, d
   );
 }
 
-function Day({ report: { date, cash, registers, cashSalesSince, cashTakings, counts } }) {
-  const { money, today } = useRestaurant();
+function Day({
+  report: { date, cash, registers, cashSalesSince, cashTakings, takingsWithNoMethod, counts },
+}) {
+  const { money, today, sent } = useRestaurant();
   const open = useOpen();
+  const hasGap = Number(takingsWithNoMethod) !== 0;
+  const areTakingsKnown = sent.sales && (!hasGap || Number(cashTakings) !== 0);
   const where = dotted(
     counted(registers.length, 'register'),
     cashSalesSince && `plus ${money(cashSalesSince)} of cash sales since`,
@@ -58,8 +62,11 @@ function Day({ report: { date, cash, registers, cashSalesSince, cashTakings, cou
         />
         <Total
           title="Cash takings"
-          value={money(cashTakings)}
-          caption={`${dayLabel(date, today)}, from paid bills`}
+          value={money(areTakingsKnown ? cashTakings : null)}
+          caption={dotted(
+            `${dayLabel(date, today)}, from paid bills`,
+            hasGap && `${money(takingsWithNoMethod)} came with no payment method`,
+          )}
           onPress={() => open.screen('Revenue', { date })}
         />
       </Grid>

@@ -40,7 +40,7 @@ export function Closings({ closings }) {
         <ListRow
           key={date}
           title={dayLabel(date, today)}
-          subtitle={`Here ${money(revenue)} · at the till ${money(tillRevenue)}`}
+          subtitle={matches ? money(revenue) : `Here ${money(revenue)} · at the till ${money(tillRevenue)}`}
           onPress={() => open.screen('Revenue', { date })}
         >
           {matches ? (

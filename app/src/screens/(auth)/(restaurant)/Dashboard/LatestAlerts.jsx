@@ -1,14 +1,12 @@
 import { AppText, Card, Icon, Pill, Row, Touchable } from '../../../../components/atoms';
 import { AlertRow, StateMessage } from '../../../../components/molecules';
 import { useUnreadCount } from '../../../../sync/useLive';
-import { useLayout } from '../../../../utils/layout';
 import { NO_ALERTS } from '../Alerts/wording';
 import { useOpen, useRestaurant } from '../context';
 
 export function LatestAlerts({ alerts }) {
   const { id, money, time } = useRestaurant();
   const [open, unread] = [useOpen(), useUnreadCount(id)];
-  const { isPhone, isWide } = useLayout();
   return (
     <Card grow gap={0} style={{ paddingVertical: 6 }}>
       <Touchable onPress={() => open.screen('Alerts')}>
@@ -20,7 +18,7 @@ export function LatestAlerts({ alerts }) {
           <Icon name="chevron-forward" size={16} />
         </Row>
       </Touchable>
-      {(isPhone || isWide ? alerts.slice(0, 5) : alerts).map((alert) => (
+      {alerts.map((alert) => (
         <AlertRow
           key={alert.id}
           alert={alert}

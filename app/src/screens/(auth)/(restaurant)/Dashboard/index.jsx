@@ -1,50 +1,17 @@
 import { Button, Skeleton } from '../../../../components/atoms';
-import { Columns, Grid, Loadable, Notice, Page } from '../../../../components/molecules';
+import { Loadable, Notice, Page } from '../../../../components/molecules';
 import { useLive } from '../../../../sync/useLive';
 import { doubtLines } from '../../../../utils/reportWording';
 import { useOpen, useParams, useRestaurant } from '../context';
 import { dashboardSource } from './api';
+import { Board } from './Board';
 import { LatestAlerts } from './LatestAlerts';
 import { LowStockTile, OpenBillsTile, StaffTile, TablesTile } from './liveTiles';
 import { CashTile, ProfitTile, RevenueTile } from './moneyTiles';
 
-const pair = (first, second) => (
-  <Grid minWidth={140}>
-    {first}
-    {second}
-  </Grid>
-);
-
-const arrange = (tiles) => (
-  <Columns
-    left={
-      <>
-        {tiles.revenue}
-        {pair(tiles.profit, tiles.cash)}
-      </>
-    }
-    right={
-      <>
-        {pair(tiles.bills, tiles.tables)}
-        {pair(tiles.staff, tiles.stock)}
-        {tiles.alerts}
-      </>
-    }
-  />
-);
-
-const small = <Skeleton height={138} />;
+const pair = [0, 1].map((key) => <Skeleton key={key} height={138} />);
 const large = <Skeleton grow height={290} />;
-const skeleton = arrange({
-  revenue: large,
-  profit: small,
-  cash: small,
-  bills: small,
-  tables: small,
-  staff: small,
-  stock: small,
-  alerts: large,
-});
+const skeleton = <Board revenue={large} money={pair} floor={pair} house={pair} alerts={large} />;
 
 function Dashboard({ day, date }) {
   const { id, money } = useRestaurant();
@@ -69,16 +36,14 @@ function Dashboard({ day, date }) {
         text={doubtLines(day.doubts, money).join(' ')}
         onPress={() => open.screen('Connection')}
       />
-      {arrange({
-        revenue: <RevenueTile {...props} />,
-        profit: <ProfitTile {...props} />,
-        cash: <CashTile {...props} />,
-        bills: <OpenBillsTile {...props} />,
-        tables: <TablesTile {...props} />,
-        staff: <StaffTile {...props} />,
-        stock: <LowStockTile {...props} />,
-        alerts: <LatestAlerts alerts={day.latestAlerts} />,
-      })}
+      <Board
+        longestAmount={Math.max(money(day.profit).length, money(day.cash).length)}
+        revenue={<RevenueTile {...props} />}
+        money={[<ProfitTile key="profit" {...props} />, <CashTile key="cash" {...props} />]}
+        floor={[<OpenBillsTile key="bills" {...props} />, <TablesTile key="tables" {...props} />]}
+        house={[<StaffTile key="staff" {...props} />, <LowStockTile key="stock" {...props} />]}
+        alerts={<LatestAlerts alerts={day.latestAlerts} />}
+      />
     </>
   );
 }

@@ -35,6 +35,8 @@ export function ProfitTile({ day, date, isPast }) {
   const [open, { isWide }] = [useOpen(), useLayout()];
   const { profit, revenue, costOfGoods, expenses } = day;
   const isLoss = profit < 0;
+  const missingCosts = missingCostsNote(day);
+  const known = (amount, isZeroTrue) => money(isZeroTrue || Number(amount) !== 0 ? amount : null);
   const share = percentOf(profit, revenue);
   return (
     <Tile
@@ -47,10 +49,10 @@ export function ProfitTile({ day, date, isPast }) {
       valueTone={isLoss ? 'danger' : undefined}
       caption={
         isWide || share === null
-          ? `Goods ${money(costOfGoods)} · Expenses ${money(expenses)}`
+          ? `Goods ${known(costOfGoods, !missingCosts)} · Expenses ${known(expenses, day.sent.expenses)}`
           : `${share}% of revenue`
       }
-      warning={missingCostsNote(day)}
+      warning={missingCosts}
       parts={[
         [profit, 'good'],
         [costOfGoods, 'borderStrong'],

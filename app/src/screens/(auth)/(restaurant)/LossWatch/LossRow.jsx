@@ -2,6 +2,7 @@ import { percentOf } from '@tillsight/core/money';
 import { counted, dotted } from '@tillsight/core/text';
 import { ListRow } from '../../../../components/molecules';
 import { LOSS_KINDS } from '../../../../utils/kinds';
+import { useLayout } from '../../../../utils/layout';
 import { useDialog } from '../../../../utils/useDialog';
 import { useRestaurant } from '../context';
 import { EntriesDialog } from './EntriesDialog';
@@ -10,7 +11,7 @@ import { EntriesDialog } from './EntriesDialog';
 export function shareOfRevenue(amount, { revenue }) {
   const share = percentOf(amount, revenue);
   if (share === null) return null;
-  return share === 0 && amount > 0 ? 'under 0.1%' : `${share}%`;
+  return share === 0 && amount > 0 ? '<0.1%' : `${share}%`;
 }
 
 /** A measure's row, which opens the entries behind it. */
@@ -33,13 +34,12 @@ export function LossRow({ measure, total: { amount, count, unpriced }, range, be
     <EntriesRow
       measure={measure}
       range={range}
-      subtitle={dotted(
-        counted(count, LOSS_KINDS[measure].noun),
-        unpriced > 0 && `${unpriced} with no amount`,
-        before,
-      )}
+      subtitle={
+        dotted(counted(count, LOSS_KINDS[measure].noun), unpriced > 0 && `${unpriced} with no amount`) +
+        (before ? `\nBefore: ${before}` : '')
+      }
       value={money(count > 0 && unpriced === count ? null : amount)}
-      caption={share && `${share} of revenue`}
+      caption={useLayout().isWide ? share && `${share} of revenue` : share}
     />
   );
 }

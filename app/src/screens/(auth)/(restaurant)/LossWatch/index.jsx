@@ -34,7 +34,7 @@ function Totals({ watch }) {
               measure={measure}
               total={measures[measure]}
               range={watch}
-              before={`${earlier(previous.measures[measure].amount)} before`}
+              before={earlier(previous.measures[measure].amount)}
             />
           ) : (
             <ListRow

@@ -1,0 +1,39 @@
+import { Columns, Grid } from '../../../../components/molecules';
+import { useLayout } from '../../../../utils/layout';
+
+const TILE_WIDTH = 140;
+const WIDTH_PER_CHARACTER = 12;
+
+/** Where the tiles go. Upright, the graph spans both columns. Tiles with long amounts get a row each. */
+export function Board({ revenue, money, floor, house, alerts, longestAmount = 0 }) {
+  const moneyTiles = (
+    <Grid minWidth={Math.max(TILE_WIDTH, longestAmount * WIDTH_PER_CHARACTER)}>{money}</Grid>
+  );
+  const liveTiles = (
+    <>
+      <Grid minWidth={TILE_WIDTH}>{floor}</Grid>
+      <Grid minWidth={TILE_WIDTH}>{house}</Grid>
+    </>
+  );
+  const { isWide } = useLayout();
+  return (
+    <>
+      {!isWide && revenue}
+      <Columns
+        left={
+          <>
+            {isWide && revenue}
+            {moneyTiles}
+            {!isWide && liveTiles}
+          </>
+        }
+        right={
+          <>
+            {isWide && liveTiles}
+            {alerts}
+          </>
+        }
+      />
+    </>
+  );
+}
