@@ -1,4 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useSession } from '../sync/session';
 import { useSync } from '../sync/useSync';
@@ -9,7 +10,7 @@ import { GuestLayout } from './(guest)/_layout';
 import { GUEST_LINKING, OWNER_LINKING } from './linking';
 
 // In a browser this takes hidden screens out of the keyboard's way.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const documentTitle = {
   formatter: (options) => (options?.title ? `${options.title} · Tillsight` : 'Tillsight'),

@@ -1,5 +1,5 @@
 import { useLayout } from '../../../utils/layout';
-import { AppText, Card, Column, Icon, IconTile, Touchable } from '../../atoms';
+import { AppText, Card, Column, Icon, IconTile, Row, Touchable } from '../../atoms';
 import { useStyles } from './styles';
 
 function Cells({
