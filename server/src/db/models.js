@@ -144,6 +144,11 @@ function defineRestaurantModels(sequelize) {
     date: DATEONLY,
     read: BOOLEAN,
   });
+  define('WriteOffTotal', {
+    productId: key(TEXT),
+    ...all(INTEGER, 'count unpriced'),
+    ...all(DECIMAL, 'qty amount'),
+  });
   define('IntakeProblem', {
     kind: key(TEXT),
     eventId: key(TEXT),

@@ -13,9 +13,12 @@ function bodyReader(maxBodyKb) {
   // Tills don't all name the content type, and nothing else is taken here.
   const read = promisify(express.json({ limit: `${maxBodyKb}kb`, type: () => true, strict: false }));
   const limit = maxBodyKb < 1024 ? `${maxBodyKb} KB` : `${maxBodyKb / 1024} MB`;
+  const overLimit = () => tooLarge(`Send at most ${limit} in one request.`);
   return async (request, response) => {
+    // The parser would take in the whole body before refusing it.
+    if (request.headers['content-length'] > maxBodyKb * 1024) throw overLimit();
     await read(request, response).catch((error) => {
-      throw error.status === 413 ? tooLarge(`Send at most ${limit} in one request.`) : notJson();
+      throw error.status === 413 ? overLimit() : notJson();
     });
     return request.body;
   };
@@ -52,6 +55,7 @@ export function mountRoutes(app, context, routes) {
         params: request.params,
         query: query && parse(query, withoutBlanks(request.query)),
         body: body && parse(body, (await readBody(request, response)) ?? {}),
+        bodyBytes: Number(request.headers['content-length'] ?? 0),
         readBody: () => readBody(request, response),
         untilGone: () => untilGone(context, response),
         download: (name) => stampTime(context, response).attachment(name),

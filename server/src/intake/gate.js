@@ -1,9 +1,11 @@
 import { MINUTE_MS } from '@tillsight/core/limits';
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { badLinkCode, tooMany } from '../errors.js';
 import { linkCodeHash } from '../restaurants/linkCode.js';
 
+const LARGE_BODY_BYTES = 64 * 1024;
 const MAX_WRONG_CODES = 20;
 const WRONG_CODE_WINDOW_MS = 10 * MINUTE_MS;
 
@@ -16,6 +18,7 @@ export function createGate({ config, clock, db }) {
     sizeCalculation: (_hash, code) => code.length,
     memoMethod: (code) => linkCodeHash(config, code),
   });
+  const uploadTurns = new LRUCache({ max: 10_000, memoMethod: () => pLimit(2) });
   // Only a hint at which restaurant to lock. Whoever acts on a code checks it against the database again.
   const restaurantIdByCode = new LRUCache({ max: 100_000 });
 
@@ -40,6 +43,10 @@ export function createGate({ config, clock, db }) {
   }
 
   return {
+    /** A till's large uploads are read two at a time, so that the rest wait on the wire and not in memory. */
+    inTurn: ({ restaurantId }, bytes, work) =>
+      bytes > LARGE_BODY_BYTES ? uploadTurns.memo(restaurantId)(work) : work(),
+
     async admit(code, address) {
       if (!code) throw badLinkCode();
       const codeHash = hashes.memo(code);

@@ -3,7 +3,7 @@ import { fileEvents } from './filing/fileEvents.js';
 import { startFiling } from './filing/filing.js';
 
 // Alerts hold the owner's read marks and notes, so they stay and are corrected in place.
-const KEPT = new Set(['Alert', 'AlertSettings', 'IntakeProblem']);
+const KEPT = new Set(['Alert', 'AlertSettings', 'IntakeProblem', 'WriteOffTotal']);
 
 /** Files a locked restaurant's whole history again, after its zone or the start of its day has changed. */
 export async function refileHistory(context, transaction, { id, timeZone, dayStartHour }) {

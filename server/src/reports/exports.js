@@ -1,96 +1,100 @@
-// CSV for the accountant. Each export is a column list and a generator, so that memory stays flat.
+// CSV for the accountant. Each export yields its rows a page at a time, so that memory stays flat.
 import { amountText, decimal } from '@tillsight/core/money';
 import { addToDate } from '@tillsight/core/periods';
-import { stringify } from 'csv-stringify';
-import { addFigures, figuresOfRefunds, figuresOfSales, noFigures, profitOf } from '../ledger/day.js';
+import { stringify } from 'csv-stringify/sync';
+import { figuresOfRefunds, figuresOfSales, profitOf } from '../ledger/day.js';
 import { readDays } from './figures.js';
 import { tableNamesOf } from './tables.js';
 
-const ROWS_PER_READ = 1000;
+const PAGE_ROWS = 500;
 
 // Amounts are marked as such, so that only text is guarded against being read as a formula.
 const money = (value) => (value == null ? null : decimal(value));
 
+const CSV = {
+  record_delimiter: 'windows',
+  escape_formulas: true,
+  quoted_match: /[;\t\r\n]/,
+  cast: { object: (amount) => ({ value: amountText(amount), escape_formulas: false }) },
+};
+
 /** The byte-order mark makes spreadsheets read the file as UTF-8. */
-export const csvWriter = () =>
-  stringify({
-    bom: true,
-    record_delimiter: 'windows',
-    escape_formulas: true,
-    quoted_match: /[;\t\r\n]/,
-    cast: { object: (amount) => ({ value: amountText(amount), escape_formulas: false }) },
-  });
+export async function* asCsv(pages) {
+  yield '\ufeff';
+  for await (const rows of pages) yield stringify(rows, CSV);
+}
 
-const PAGE = `date <= $to ORDER BY 1, 2, 3 LIMIT ${ROWS_PER_READ}`;
+const header = (names) => [names.split(',')];
 
-async function* rowsOf(restaurant, { from, to }, sql) {
+// `sql` starts with the columns date, at and id, and reads on from `$date`, `$at` and `$id`.
+async function* pagesOf(restaurant, { from, to }, sql, toRow) {
   let position = { date: from, at: new Date(0), id: '' };
   for (;;) {
-    const rows = await restaurant.select(sql, { ...position, to });
-    yield* rows;
-    if (rows.length < ROWS_PER_READ) return;
+    const rows = await restaurant.select(`${sql} AND date <= $to ORDER BY 1, 2, 3 LIMIT ${PAGE_ROWS}`, {
+      ...position,
+      to,
+    });
+    yield rows.map(toRow);
+    if (rows.length < PAGE_ROWS) return;
     const { date, at, id } = rows.at(-1);
     position = { date, at: new Date(at), id };
   }
 }
 
-/** Every bill of the range, then every refund. The Revenue column adds up to the period's revenue. */
-export async function* billRows(restaurant, range) {
-  const tableNames = await tableNamesOf(restaurant);
-  function row(record, status, contribution = {}) {
-    const { revenue, tax, costOfGoods } = addFigures(noFigures(), contribution);
-    return [
-      ...[
-        record.date,
-        restaurant.calendar.clockTimeOf(record.at),
-        record.number,
-        status,
-        tableNames.get(record.tableId),
-      ],
-      ...[record.staffName, record.guests, record.paymentMethod],
-      ...[record.total, record.discountTotal, record.tip, revenue, tax, costOfGoods].map(money),
-      record.id,
-    ];
-  }
+const BILLS = `SELECT date, listed_at AS at, id, number, table_id, waiter_name AS staff_name, guests, payment_method,
+    CASE WHEN merged_into_id IS NULL THEN status ELSE 'merged' END AS status,
+    total, discount_total, tip, tax, cost_of_goods, (line_count = 0)::integer AS without_lines
+  FROM bills WHERE restaurant_id = $restaurantId AND (date, listed_at, id) > ($date, $at, $id)`;
 
-  yield 'Date,Time,Bill,Status,Table,Staff,Guests,Payment,Total,Discount,Tip,Revenue,Tax,Cost of goods,Id'.split(
-    ',',
-  );
-  const bills = `SELECT date, listed_at AS at, id, number, status, table_id, waiter_name AS staff_name, guests, payment_method,
-      total, discount_total, tip, tax, cost_of_goods, merged_into_id, 0 AS without_lines
-    FROM bills WHERE restaurant_id = $restaurantId AND (date, listed_at, id) > ($date, $at, $id) AND ${PAGE}`;
-  for await (const bill of rowsOf(restaurant, range, bills)) {
-    yield row(
-      bill,
-      bill.mergedIntoId ? 'merged' : bill.status,
-      bill.status === 'paid' ? figuresOfSales(bill) : {},
-    );
+const REFUNDS = `SELECT date, at, id, 'refund' AS status, staff_name, amount, -amount AS total, tax, cost,
+    (SELECT number FROM bills b WHERE (b.id, b.restaurant_id) = (r.bill_id, r.restaurant_id))
+  FROM refunds r WHERE restaurant_id = $restaurantId AND NOT voided AND (date, at, id) > ($date, $at, $id)`;
+
+const FIGURES_BY_STATUS = { paid: figuresOfSales, refund: figuresOfRefunds };
+
+/** Every bill of the range, then every refund. The Revenue column adds up to the period's revenue. */
+export async function* billPages(restaurant, range) {
+  const tableNames = await tableNamesOf(restaurant);
+  function toRow(record) {
+    const { date, at, number, status, tableId, staffName, guests, paymentMethod, id } = record;
+    const { revenue, tax, costOfGoods } = FIGURES_BY_STATUS[status]?.(record) ?? {};
+    const amounts = [
+      record.total,
+      record.discountTotal,
+      record.tip,
+      revenue ?? 0,
+      tax ?? 0,
+      costOfGoods ?? 0,
+    ];
+    const [time, table] = [restaurant.calendar.clockTimeOf(at), tableNames.get(tableId)];
+    return [date, time, number, status, table, staffName, guests, paymentMethod, ...amounts.map(money), id];
   }
-  const refunds = `SELECT date, at, id, staff_name, amount, -amount AS total, tax, cost,
-      (SELECT number FROM bills b WHERE (b.id, b.restaurant_id) = (r.bill_id, r.restaurant_id))
-    FROM refunds r WHERE restaurant_id = $restaurantId AND NOT voided AND (date, at, id) > ($date, $at, $id) AND ${PAGE}`;
-  for await (const refund of rowsOf(restaurant, range, refunds))
-    yield row(refund, 'refund', figuresOfRefunds(refund));
+  yield header(
+    'Date,Time,Bill,Status,Table,Staff,Guests,Payment,Total,Discount,Tip,Revenue,Tax,Cost of goods,Id',
+  );
+  yield* pagesOf(restaurant, range, BILLS, toRow);
+  yield* pagesOf(restaurant, range, REFUNDS, toRow);
+}
+
+function dayRow(day) {
+  const amounts = [day.revenue, day.costOfGoods, day.expenses, profitOf(day), day.tax, day.refunds, day.tips];
+  return [
+    day.date,
+    ...amounts.map(money),
+    day.paidBills,
+    day.guests,
+    day.uncostedLines,
+    day.billsWithoutLines,
+  ];
 }
 
 /** One row for each day of the range. */
-export async function* dayRows(restaurant, range) {
-  yield 'Date,Revenue,Cost of goods,Expenses,Profit,Tax (in expenses),Refunds,Tips,Paid bills,Guests,Lines with no cost'.split(
-    ',',
+export async function* dayPages(restaurant, range) {
+  yield header(
+    'Date,Revenue,Cost of goods,Expenses,Profit,Tax (in expenses),Refunds,Tips,Paid bills,Guests,Lines with no cost,Bills with no lines',
   );
-  for (let { from } = range; from <= range.to; from = addToDate(from, ROWS_PER_READ)) {
-    const [to] = [addToDate(from, ROWS_PER_READ - 1), range.to].sort();
-    for (const day of await readDays(restaurant, { from, to })) {
-      const amounts = [
-        day.revenue,
-        day.costOfGoods,
-        day.expenses,
-        profitOf(day),
-        day.tax,
-        day.refunds,
-        day.tips,
-      ];
-      yield [day.date, ...amounts.map(money), day.paidBills, day.guests, day.uncostedLines];
-    }
+  for (let { from } = range; from <= range.to; from = addToDate(from, PAGE_ROWS)) {
+    const [to] = [addToDate(from, PAGE_ROWS - 1), range.to].sort();
+    yield (await readDays(restaurant, { from, to })).map(dayRow);
   }
 }

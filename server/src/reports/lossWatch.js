@@ -2,9 +2,7 @@ import { amountText, sum } from '@tillsight/core/money';
 import { addToDate } from '@tillsight/core/periods';
 import { readDays } from './figures.js';
 import { LOSS_MEASURES, lossEntries, lossTotal } from './losses.js';
-import { compareWithTeam } from './worthALook.js';
-
-const STAFF_MEASURES = ['deletions', 'removedDishes', 'discounts', 'refunds'];
+import { compareWithTeam, STAFF_MEASURES } from './worthALook.js';
 
 async function totalsOf(restaurant, range) {
   const revenue = sum((await readDays(restaurant, range)).map((day) => day.revenue));
@@ -33,7 +31,7 @@ async function staffOf(restaurant, range) {
     person.counts[measure] = (person.counts[measure] ?? 0) + Number(count);
     if (measure === 'paid' || measure === 'deletions') person.bills += Number(count);
   }
-  return compareWithTeam([...people.values()], STAFF_MEASURES).sort((a, b) => b.worthALook - a.worthALook);
+  return compareWithTeam([...people.values()]).sort((a, b) => b.worthALook - a.worthALook);
 }
 
 export async function lossWatch(restaurant, { days }) {

@@ -4,6 +4,7 @@ import { productName } from '../ledger/stock.js';
 import { allOf, cursorValue, keysetPage, pageQuery } from './paging.js';
 
 const LISTED = 'restaurant_id = $restaurantId AND NOT removed';
+const NO_WRITE_OFFS = { count: 0, unpriced: 0, amount: 0, qty: 0 };
 
 const presentProduct = (product) => ({
   id: product.id,
@@ -48,12 +49,11 @@ export async function lowStock(restaurant, limit) {
 
 /** A product with the total of its write-offs. The write-offs themselves are its alerts. */
 export async function readProduct(restaurant, id) {
-  const [[product], [writeOffs]] = await Promise.all([
+  const [[product], [writeOffs = NO_WRITE_OFFS]] = await Promise.all([
     restaurant.select('SELECT * FROM products WHERE (id, restaurant_id) = ($id, $restaurantId)', { id }),
     restaurant.select(
-      `SELECT count(*)::integer, (count(*) - count(amount))::integer AS unpriced, coalesce(sum(amount), 0) AS amount,
-         coalesce(sum((details->>'qty')::numeric), 0) AS qty
-       FROM alerts WHERE (ref_id, restaurant_id) = ($id, $restaurantId) AND type = 'write_off'`,
+      `SELECT count, unpriced, amount, qty FROM write_off_totals
+       WHERE (restaurant_id, product_id) = ($restaurantId, $id)`,
       { id },
     ),
   ]);

@@ -1,5 +1,7 @@
 import jStat from 'jstat';
 
+export const STAFF_MEASURES = ['deletions', 'removedDishes', 'discounts', 'refunds'];
+
 /** The most often that a team with nothing amiss may have anyone marked. */
 const FALSE_ALARM_RATE = 0.02;
 const MIN_BILLS = 30;
@@ -25,16 +27,16 @@ function standsOut(rate, comparisons) {
  * Sets each person's counts beside the rest of the team's, and marks those that chance is unlikely to explain.
  * `people` are `{ bills, counts: { [measure]: bills affected } }`.
  */
-export function compareWithTeam(people, measures) {
+export function compareWithTeam(people) {
   const total = (valueOf) => people.reduce((sum, person) => sum + valueOf(person), 0);
   const teamBills = total(({ bills }) => bills);
   const teamCounts = Object.fromEntries(
-    measures.map((measure) => [measure, total(({ counts }) => counts[measure] ?? 0)]),
+    STAFF_MEASURES.map((measure) => [measure, total(({ counts }) => counts[measure] ?? 0)]),
   );
-  const comparisons = people.filter(({ bills }) => bills >= MIN_BILLS).length * measures.length;
+  const comparisons = people.filter(({ bills }) => bills >= MIN_BILLS).length * STAFF_MEASURES.length;
 
   return people.map(({ counts, ...person }) => {
-    const rates = measures.map((measure) => {
+    const rates = STAFF_MEASURES.map((measure) => {
       const count = counts[measure] ?? 0;
       const rate = {
         measure,

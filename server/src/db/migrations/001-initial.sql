@@ -317,6 +317,16 @@ CREATE INDEX alerts_notifying ON alerts (restaurant_id, seq) WHERE muted_by IS N
 CREATE INDEX alerts_to_push ON alerts (push_due_at) WHERE push_due_at IS NOT NULL;
 CREATE INDEX alerts_to_mail ON alerts (restaurant_id, mail_due_at) WHERE mail_due_at IS NOT NULL;
 
+CREATE TABLE write_off_totals (
+  restaurant_id uuid,
+  product_id text COLLATE "C",
+  count integer NOT NULL,
+  unpriced integer NOT NULL,
+  qty numeric NOT NULL,
+  amount numeric NOT NULL,
+  PRIMARY KEY (restaurant_id, product_id)
+);
+
 CREATE TABLE intake_problems (
   restaurant_id uuid,
   kind text,

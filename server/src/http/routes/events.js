@@ -28,7 +28,8 @@ export const eventRoutes = [
     // Each event is checked by itself, so that an invalid one doesn't refuse the rest.
     documentedBody: eventsBody,
     maxBodyKb: 5 * 1024,
-    handle: takeEvents,
+    handle: (context, request) =>
+      context.gate.inTurn(request.till, request.bodyBytes, () => takeEvents(context, request)),
   },
   {
     route: 'GET /events/:eventId/decision',

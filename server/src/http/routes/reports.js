@@ -6,7 +6,7 @@ import { billPage, listBills, readBill } from '../../reports/bills.js';
 import { cashReport, listMovements, movementPage } from '../../reports/cash.js';
 import { connectionReport } from '../../reports/connection.js';
 import { dashboard } from '../../reports/dashboard.js';
-import { billRows, csvWriter, dayRows } from '../../reports/exports.js';
+import { asCsv, billPages, dayPages } from '../../reports/exports.js';
 import { listLosses, LOSS_MEASURES, lossPage } from '../../reports/losses.js';
 import { lossWatch } from '../../reports/lossWatch.js';
 import { cursorValue, pageQuery, slicePage } from '../../reports/paging.js';
@@ -26,13 +26,13 @@ const report = (path, summary, query, read) => ({
   handle: (_, request) => read(request.restaurant, { ...request.query, ...request.params }),
 });
 
-const csvExport = (name, summary, rowsOf) => ({
+const csvExport = (name, summary, pagesOf) => ({
   route: `GET /restaurants/:restaurantId/exports/${name}`,
   summary,
   query: rangeQuery(),
   replyType: 'text/csv',
   handle: (_, { restaurant, query, download }) =>
-    pipeline(rowsOf(restaurant, query), csvWriter(), download(`${name}-${query.from}-to-${query.to}.csv`)),
+    pipeline(pagesOf(restaurant, query), asCsv, download(`${name}-${query.from}-to-${query.to}.csv`)),
 });
 
 export const reportRoutes = [
@@ -101,6 +101,6 @@ export const reportRoutes = [
     rangeQuery({ measure: choiceQuery(LOSS_MEASURES), waiter: textQuery.optional(), ...lossPage }),
     listLosses,
   ),
-  csvExport('bills', 'A period’s bills and refunds as CSV', billRows),
-  csvExport('days', 'A period’s daily figures as CSV', dayRows),
+  csvExport('bills', 'A period’s bills and refunds as CSV', billPages),
+  csvExport('days', 'A period’s daily figures as CSV', dayPages),
 ];

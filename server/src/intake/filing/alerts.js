@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@tillsight/core/limits';
-import { insertInto, updateIn } from '../../db/bulkWriter.js';
+import { sum } from '@tillsight/core/money';
+import groupBy from 'lodash-es/groupBy.js';
+import { insertInto, updateIn, upsertInto } from '../../db/bulkWriter.js';
 import { mutedBy } from '../../ledger/muting.js';
 import { byEffect } from '../../ledger/order.js';
+import { keyOf } from './filing.js';
 
 const MAIL_UNREAD_AFTER_MS = 5 * MINUTE_MS;
 
@@ -10,6 +13,7 @@ const ADD_ALERT = insertInto('Alert');
 const CORRECT_BILL_ALERT = updateIn('Alert', ['occurredAt', 'date', 'details', 'amount']);
 // A write-off's amount is fixed on arrival.
 const CORRECT_WRITE_OFF = updateIn('Alert', ['occurredAt', 'date']);
+const ADD_TO_WRITE_OFF_TOTAL = upsertInto('WriteOffTotal', (column) => `t.${column} + excluded.${column}`);
 
 const factsOf = ({ restaurant, event, amount, details }) => ({
   restaurantId: restaurant.id,
@@ -46,6 +50,21 @@ function addAlert(filing, alert, settings) {
   });
 }
 
+function addToWriteOffTotals(filing, writeOffs) {
+  for (const alerts of Object.values(
+    groupBy(writeOffs, ({ restaurant, refId }) => keyOf(restaurant, refId)),
+  )) {
+    filing.add(ADD_TO_WRITE_OFF_TOTAL, {
+      restaurantId: alerts[0].restaurant.id,
+      productId: alerts[0].refId,
+      count: alerts.length,
+      unpriced: alerts.filter(({ amount }) => amount === null).length,
+      qty: sum(alerts.map(({ event }) => event.data.qty)),
+      amount: sum(alerts.map(({ amount }) => amount)),
+    });
+  }
+}
+
 /** Adds the alerts that the filers raised, and corrects earlier ones that late events have told us more about. */
 export async function fileAlerts(filing) {
   const arriving = [];
@@ -62,4 +81,8 @@ export async function fileAlerts(filing) {
   for (const alert of arriving.sort((a, b) => byEffect(a.event, b.event))) {
     addAlert(filing, alert, settings[restaurants.indexOf(alert.restaurant)][0]);
   }
+  addToWriteOffTotals(
+    filing,
+    arriving.filter(({ event }) => event.type === 'write_off'),
+  );
 }
