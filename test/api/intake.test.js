@@ -121,11 +121,11 @@ test('text is cleaned and cut, words may come in any case, and odd ids are just 
     number: 17,
     tableId: 'constructor',
     total: ' +12.5000005 ',
-    paymentMethod: ' CASH',
+    paymentMethod: ' CASH.',
   };
   await restaurant.send(' Bill_Paid', {
     ...bill,
-    waiterName: 'Zo\0ë \ud800 李',
+    waiterName: 'Zo\0ë\u00a0 \ud800 李',
     lines: [{ dishName: '🍕'.repeat(600), qty: '1', price: 1 }],
   });
   assertHas(await restaurant.read('bills/__proto__'), {

@@ -64,14 +64,21 @@ export function createFeed(context) {
   }
   io.on('changes', signalHere);
 
+  const untold = new Map();
+  const tellOtherProcesses = throttle(() => {
+    for (const part of chunk([...untold], CHANGES_PER_MESSAGE)) io.serverSideEmit('changes', part);
+    untold.clear();
+  }, COALESCE_MS / 2);
+
   return {
     attach: (httpServer) => io.attach(httpServer),
 
-    /** Call after the commit. One message tells the other processes of all these restaurants. */
+    /** Call after the commit. */
     changed(...restaurants) {
       const changes = restaurants.map(({ id, ownerId }) => [id, ownerId]);
       signalHere(changes);
-      for (const part of chunk(changes, CHANGES_PER_MESSAGE)) io.serverSideEmit('changes', part);
+      for (const change of changes) untold.set(...change);
+      tellOtherProcesses();
     },
 
     /** Resolves at a restaurant's next change, or after `withinMs`. */
@@ -85,6 +92,7 @@ export function createFeed(context) {
 
     /** Also closes the HTTP server, once its requests are answered. */
     async close() {
+      tellOtherProcesses.flush();
       await io.close();
       await endPool();
     },

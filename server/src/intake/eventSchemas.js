@@ -5,8 +5,10 @@ import {
   expects,
   flag,
   id,
+  name,
   optionalAmount,
   optionalId,
+  optionalName,
   optionalText,
   text,
   timestamp,
@@ -33,7 +35,7 @@ const list = (item) =>
 
 const method = word(['cash', 'card', 'other'], 'other');
 const headCount = wholeNumber(0, 1_000_000).nullish();
-const signature = { staffName: optionalText, reason: optionalText };
+const signature = { staffName: optionalName, reason: optionalText };
 
 const line = object({
   dishName: text,
@@ -51,7 +53,7 @@ const bill = {
   id,
   number: optionalText,
   tableId: optionalId,
-  waiterName: optionalText,
+  waiterName: optionalName,
   guests: headCount,
   openedAt: timestamp.nullish(),
   total: optionalAmount,
@@ -97,7 +99,7 @@ const DATA_BY_TYPE = {
     registerId: optionalId,
     ...signature,
   },
-  cash_reported: { amount, counted: flag, registerId: optionalId, staffName: optionalText },
+  cash_reported: { amount, counted: flag, registerId: optionalId, staffName: optionalName },
   write_off: { productId: id, qty: amount, productName: optionalText, amount: optionalAmount, ...signature },
   stock_updated: {
     id,
@@ -116,7 +118,7 @@ const DATA_BY_TYPE = {
     state: word(['free', 'occupied', 'reserved']).nullish(),
     removed: flag,
   },
-  shift_started: { id, staffName: text, role: optionalText },
+  shift_started: { id, staffName: name, role: optionalText },
   shift_ended: { id },
   day_closed: { date, revenue: amount },
 };

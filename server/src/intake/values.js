@@ -1,6 +1,6 @@
 // The kinds of value in an event, read as tills really write them.
 import { decimal } from '@tillsight/core/money';
-import { characterCount, cutText, storableText } from '@tillsight/core/text';
+import { characterCount, cutText, searchKey, storableText } from '@tillsight/core/text';
 import { z } from 'zod';
 import { readTimestamp } from '../ledger/timestamp.js';
 
@@ -50,6 +50,13 @@ export const text = scalar(TEXT_HELP, readText);
 
 export const optionalText = scalar(TEXT_HELP, (input) => readText(input) || null).nullish();
 
+// Figures are grouped by name, so odd spaces must not make two people of one.
+const readName = (input) => readText(input).replace(/\p{Zs}+/gu, ' ');
+
+export const name = scalar(TEXT_HELP, readName);
+
+export const optionalName = scalar(TEXT_HELP, (input) => readName(input) || null).nullish();
+
 const TIDY_DECIMAL = /^-?\d{1,12}(\.\d{1,6})?$/;
 const ANY_DECIMAL = /^[+-]?(\d{1,99}(\.\d{0,99})?|\.\d{1,99})$/;
 
@@ -78,10 +85,13 @@ export const flag = z
   .union([z.boolean(), z.literal([0, 1]).transform(Boolean), z.stringbool()], FLAG_HELP)
   .nullish();
 
-/** One of `words`, in any letter case. Any other word is `otherwise`, or is refused if there is none. */
+/** One of `words`, in any case or punctuation ("Pay-out"). Any other word is `otherwise`, or is refused if there is none. */
 export const word = (words, otherwise) =>
   scalar(`Send one of: ${words.join(', ')}.`, (input, refuse) => {
-    const given = String(input).trim().toLowerCase();
+    if (words.includes(input)) return input;
+    const given = searchKey(String(input).slice(0, MAX_TEXT_LENGTH))
+      .match(/[\p{L}\d]+/gu)
+      ?.join('_');
     return words.includes(given) ? given : (otherwise ?? refuse());
   });
 

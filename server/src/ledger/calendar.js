@@ -10,7 +10,11 @@ dayjs.extend(utc);
 dayjs.extend(timezone);
 
 const twoDigits = (number) => String(number).padStart(2, '0');
-const dateOfWall = (wallMs) => new Date(wallMs).toISOString().slice(0, 10);
+const dates = new LRUCache({
+  max: 1000,
+  memoMethod: (day) => new Date(day * DAY_MS).toISOString().slice(0, 10),
+});
+const dateOfWall = (wallMs) => dates.memo(Math.floor(wallMs / DAY_MS));
 
 // Clocks only ever change on a quarter hour.
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;

@@ -1,5 +1,5 @@
 /** The stored event types. Their position breaks a tie between events of one moment. */
-export const EVENT_TYPES = [
+const EVENT_TYPES = [
   'bill_opened',
   'bill_reopened',
   'discount_requested',

@@ -22,7 +22,7 @@ export function isSmallHours({ calendar, now, dayStartHour }) {
 export const presentHours = (hourly) =>
   Array.from({ length: 24 }, (_, hour) => ({ hour, revenue: amountText(hourly?.[hour] ?? 0) }));
 
-export const presentFigures = (figures) => ({
+const presentFigures = (figures) => ({
   ...Object.fromEntries(DAY_AMOUNTS.map((name) => [name, amountText(figures[name])])),
   ...Object.fromEntries(DAY_COUNTS.map((name) => [name, figures[name]])),
   profit: amountText(profitOf(figures)),

@@ -1,7 +1,7 @@
 import { scaleBand, scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 
-export const AXIS_HEIGHT = 24;
+const AXIS_HEIGHT = 24;
 const TOP = 10;
 const CHARACTER_WIDTH = 7;
 const WIDEST_BAR = 44;

@@ -24,11 +24,19 @@ export function FormField({ form, name, as: Field = TextField, ...props }) {
   return <Field value={field.value} error={fieldState.error?.message} {...wiring} {...props} />;
 }
 
-export const NewPasswordField = (props) => (
+export const PasswordField = (props) => (
   <FormField
     isSecret
     name="password"
+    label="Password"
     icon="lock-closed-outline"
+    autoComplete="current-password"
+    {...props}
+  />
+);
+
+export const NewPasswordField = (props) => (
+  <PasswordField
     autoComplete="new-password"
     hint={`At least ${PASSWORD_LENGTH.min} characters.`}
     {...props}

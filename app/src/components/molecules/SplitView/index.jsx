@@ -2,9 +2,10 @@ import { ScrollView } from 'react-native';
 import { useLayout } from '../../../utils/layout';
 import { SPACE } from '../../../utils/theme';
 import { Card, Column, Row } from '../../atoms';
+import { StateMessage } from '../StateMessage';
 
-/** A list beside its detail. A phone shows one of the two. */
-export function SplitView({ list, detail, isDetailOpen }) {
+/** A list beside its detail, or beside `prompt` while there is none. A phone shows one of the two. */
+export function SplitView({ list, detail, prompt, isDetailOpen }) {
   const { isPhone, isWide, gutter, gap } = useLayout();
   return (
     <Row fill gap={gap} align="stretch" style={{ padding: gutter, paddingBottom: 0 }}>
@@ -15,7 +16,9 @@ export function SplitView({ list, detail, isDetailOpen }) {
       )}
       {(!isPhone || isDetailOpen) && (
         <Column fill={isWide ? 1.235 : 1.1} style={{ paddingBottom: gutter }}>
-          {detail}
+          <DetailPane key={detail?.key}>
+            {detail || <StateMessage icon="reader-outline" {...prompt} />}
+          </DetailPane>
         </Column>
       )}
     </Row>
@@ -23,7 +26,7 @@ export function SplitView({ list, detail, isDetailOpen }) {
 }
 
 /** A full-height card whose content scrolls. */
-export function DetailPane({ children }) {
+function DetailPane({ children }) {
   const content = { flexGrow: 1, gap: SPACE.lg, padding: useLayout().isWide ? SPACE.xl : SPACE.lg };
   return (
     <Card testID="detail" style={{ flex: 1, padding: 0, overflow: 'hidden' }}>

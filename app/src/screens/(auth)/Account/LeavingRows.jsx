@@ -1,7 +1,7 @@
 import { passwordField } from '@tillsight/core/fields';
 import { counted } from '@tillsight/core/text';
 import { AppText } from '../../../components/atoms';
-import { ConfirmDialog, FormDialog, FormField, ListRow } from '../../../components/molecules';
+import { ConfirmDialog, FormDialog, PasswordField, ListRow } from '../../../components/molecules';
 import { isOwnersWork, useChanges } from '../../../sync/changeQueue';
 import { useIsOffline } from '../../../sync/connection';
 import { signOut } from '../../../sync/signOut';
@@ -23,14 +23,7 @@ function DeleteAccountDialog({ onClose }) {
         This removes all your restaurants, with their figures, alerts and notes, and signs out every device.
         It can’t be undone.
       </AppText>
-      <FormField
-        form={form}
-        isSecret
-        name="password"
-        label="Password"
-        icon="lock-closed-outline"
-        autoComplete="current-password"
-      />
+      <PasswordField form={form} />
     </FormDialog>
   );
 }

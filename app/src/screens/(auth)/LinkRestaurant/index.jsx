@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { AppText, Button } from '../../../components/atoms';
-import { DetailPane, Form, SplitView, StateMessage } from '../../../components/molecules';
+import { Form, SplitView, StateMessage } from '../../../components/molecules';
 import { RESTAURANTS } from '../../../sync/sources';
 import { useLive } from '../../../sync/useLive';
 import { useApiForm } from '../../../utils/useApiForm';
@@ -48,14 +48,10 @@ export function LinkRestaurantScreen({ route, navigation }) {
     navigation.setParams({ restaurantId: id });
   }
 
-  const detail = (
-    <DetailPane>
-      {restaurantId ? (
-        <LinkSteps restaurantId={restaurantId} code={code} onCode={setCode} />
-      ) : (
-        <WithChoices>{(choices) => <NewRestaurantForm choices={choices} onLinked={showSteps} />}</WithChoices>
-      )}
-    </DetailPane>
+  const detail = restaurantId ? (
+    <LinkSteps restaurantId={restaurantId} code={code} onCode={setCode} />
+  ) : (
+    <WithChoices>{(choices) => <NewRestaurantForm choices={choices} onLinked={showSteps} />}</WithChoices>
   );
   return (
     <Frame header={<RestaurantsHeader title="Link restaurant" onBack={navigation.goBack} />}>

@@ -14,7 +14,7 @@ export function CreateAccountScreen({ navigation }) {
         actions={<Button label="Create account" isBusy={form.isBusy} onPress={form.submit} />}
       >
         <EmailField form={form} />
-        <NewPasswordField form={form} label="Password" />
+        <NewPasswordField form={form} />
       </Form>
       <Button kind="plain" label="I already have an account" onPress={navigation.popToTop} />
     </Sheet>

@@ -1,7 +1,7 @@
 import { emailField, passwordField } from '@tillsight/core/fields';
 import { Platform } from 'react-native';
 import { AppText, Button, Row } from '../../../components/atoms';
-import { Form, FormField } from '../../../components/molecules';
+import { Form, PasswordField } from '../../../components/molecules';
 import { SERVER } from '../../../sync/sources';
 import { useLive } from '../../../sync/useLive';
 import { useApiForm } from '../../../utils/useApiForm';
@@ -22,14 +22,7 @@ export function SignInScreen({ navigation }) {
     <Sheet title="Sign in">
       <Form form={form} actions={<Button label="Sign in" isBusy={form.isBusy} onPress={form.submit} />}>
         <EmailField form={form} />
-        <FormField
-          form={form}
-          isSecret
-          name="password"
-          label="Password"
-          icon="lock-closed-outline"
-          autoComplete="current-password"
-        />
+        <PasswordField form={form} />
       </Form>
       {server.data?.mail && (
         <Button kind="soft" label="E-mail me a sign-in code" onPress={() => goTo('SignInCode')} />

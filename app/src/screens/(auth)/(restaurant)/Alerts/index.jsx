@@ -2,7 +2,6 @@ import { dotted } from '@tillsight/core/text';
 import { AppText, Chip } from '../../../../components/atoms';
 import {
   Choices,
-  DetailPane,
   EndlessList,
   OptionDialog,
   SplitView,
@@ -89,22 +88,21 @@ export function AlertsScreen() {
       {typeDialog}
     </>
   );
-  const detail = (
-    <DetailPane key={shownId}>
-      {shownId ? (
-        <AlertDetail
-          alertId={shownId}
-          listed={items?.find(({ id }) => id === shownId)}
-          wasChosen={Boolean(alertId)}
-        />
-      ) : (
-        <StateMessage
-          icon="reader-outline"
-          title="Alert detail"
-          text="Choose an alert to see who did it and what led to it."
-        />
-      )}
-    </DetailPane>
+  return (
+    <SplitView
+      list={list}
+      detail={
+        shownId && (
+          <AlertDetail
+            key={shownId}
+            alertId={shownId}
+            listed={items?.find(({ id }) => id === shownId)}
+            wasChosen={Boolean(alertId)}
+          />
+        )
+      }
+      prompt={{ title: 'Alert detail', text: 'Choose an alert to see who did it and what led to it.' }}
+      isDetailOpen={Boolean(alertId)}
+    />
   );
-  return <SplitView list={list} detail={detail} isDetailOpen={Boolean(alertId)} />;
 }

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { AppText, Pill } from '../../../../components/atoms';
 import {
   Choices,
-  DetailPane,
   EndlessList,
   RowCard,
   SearchField,
@@ -94,18 +93,12 @@ export function BillsScreen() {
       />
     </>
   );
-  const detail = (
-    <DetailPane key={shownId}>
-      {shownId ? (
-        <BillDetail billId={shownId} />
-      ) : (
-        <StateMessage
-          icon="reader-outline"
-          title="Bill detail"
-          text="Choose a bill to see its dishes, payment and history."
-        />
-      )}
-    </DetailPane>
+  return (
+    <SplitView
+      list={list}
+      detail={shownId && <BillDetail key={shownId} billId={shownId} />}
+      prompt={{ title: 'Bill detail', text: 'Choose a bill to see its dishes, payment and history.' }}
+      isDetailOpen={Boolean(billId)}
+    />
   );
-  return <SplitView list={list} detail={detail} isDetailOpen={Boolean(billId)} />;
 }

@@ -1,14 +1,7 @@
 import { counted } from '@tillsight/core/text';
 import { useState } from 'react';
 import { AppText, Pill } from '../../../../components/atoms';
-import {
-  DetailPane,
-  EndlessList,
-  RowCard,
-  SearchField,
-  SplitView,
-  StateMessage,
-} from '../../../../components/molecules';
+import { EndlessList, RowCard, SearchField, SplitView, StateMessage } from '../../../../components/molecules';
 import { useLiveList } from '../../../../sync/useLive';
 import { NOT_SENT } from '../../../../utils/kinds';
 import { useTheme } from '../../../../utils/theme';
@@ -68,18 +61,12 @@ export function StockScreen() {
       />
     </>
   );
-  const detail = (
-    <DetailPane key={shownId}>
-      {shownId ? (
-        <ProductDetail productId={shownId} />
-      ) : (
-        <StateMessage
-          icon="reader-outline"
-          title="Product detail"
-          text="Choose a product to see its level and write-offs."
-        />
-      )}
-    </DetailPane>
+  return (
+    <SplitView
+      list={list}
+      detail={shownId && <ProductDetail key={shownId} productId={shownId} />}
+      prompt={{ title: 'Product detail', text: 'Choose a product to see its level and write-offs.' }}
+      isDetailOpen={Boolean(productId)}
+    />
   );
-  return <SplitView list={list} detail={detail} isDetailOpen={Boolean(productId)} />;
 }
