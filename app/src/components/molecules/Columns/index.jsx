@@ -3,10 +3,10 @@ import { useLayout } from '../../../utils/layout';
 import { Column, Row } from '../../atoms';
 
 /** Two columns on a tablet and one on a phone. On a wide screen the left is `leftShare` times the right. */
-export function Columns({ left, right, leftShare = 1.2 }) {
+export function Columns({ left, right, leftShare = 1.2, grow = true }) {
   const { isPhone, isWide, gap } = useLayout();
   return (
-    <Column gap={gap} style={{ flexGrow: 1, flexDirection: isPhone ? 'column' : 'row' }}>
+    <Column gap={gap} style={{ flexGrow: Number(grow), flexDirection: isPhone ? 'column' : 'row' }}>
       <Column gap={gap} fill={!isPhone && (isWide ? leftShare : 1)}>
         {left}
       </Column>

@@ -7,6 +7,9 @@ import { useLayout } from '../../../utils/layout';
 import { BRAND_GRADIENT, SPACE } from '../../../utils/theme';
 import { styles } from './styles';
 
+// On a phone the white text spans the hero, and could not be read on the sky blue.
+const WITHOUT_SKY = { colors: BRAND_GRADIENT.colors.slice(0, 2), locations: [0, 1] };
+
 export const EmailField = (props) => (
   <FormField
     name="email"
@@ -30,7 +33,7 @@ export function Sheet({ title, children }) {
     >
       <LinearGradient
         {...BRAND_GRADIENT}
-        locations={isPhone ? [0, 0.88, 1] : [0, 0.62, 1]}
+        {...(isPhone ? WITHOUT_SKY : { locations: [0, 0.62, 1] })}
         style={[styles.hero, { paddingTop: top + (isPhone ? 40 : 66) }]}
       >
         {!isPhone &&

@@ -20,6 +20,7 @@ export function Board({ revenue, money, floor, house, alerts, longestAmount = 0 
     <>
       {!isWide && revenue}
       <Columns
+        grow={isWide}
         left={
           <>
             {isWide && revenue}
