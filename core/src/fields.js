@@ -51,7 +51,7 @@ const typedNumber = (help) =>
   z.union([z.string().max(40, help), z.number()], help).transform((input, context) => {
     const text = String(input).replace(/[\s'’%$£€¥]/g, '');
     const [, whole, fraction] = NUMBER_SPELLINGS.map((spelling) => spelling.exec(text)).find(Boolean) ?? [];
-    if (AMBIGUOUS_NUMBER.test(text)) {
+    if (typeof input === 'string' && AMBIGUOUS_NUMBER.test(text)) {
       context.addIssue(
         `“${text}” can be read two ways. Write ${whole}${fraction}, or use at most 2 decimals.`,
       );

@@ -10,11 +10,12 @@ export const cutText = (text, max) =>
 // Letters whose accent or case Unicode does not split off.
 const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' };
 
-/** The form in which a search and its targets are compared: no case and no accents. */
+/** The form in which a search and its targets are compared: no case, no accents and single spaces. */
 export const searchKey = (text) =>
   text
     .normalize('NFKD')
     .toLowerCase()
+    .replace(/\s+/g, ' ')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[ßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter]);
 

@@ -14,6 +14,8 @@ export const invalid = (field, message) => new ApiError(400, 'invalid', message,
 
 export const notJson = () => new ApiError(400, 'not_json', 'The body is not valid JSON in UTF-8.');
 
+export const cutOff = () => new ApiError(400, 'cut_off', 'The request broke off before its end.');
+
 export const notSignedIn = () => new ApiError(401, 'not_signed_in', 'Sign in to continue.');
 
 export const wrongCredentials = (message) => new ApiError(401, 'wrong_credentials', message);

@@ -127,5 +127,6 @@ test('with no proxy stated, a forwarded address dodges no limit, and with no SMT
   );
   assert.equal(second.status, 429);
   assertHas(await caller(plain.url)('GET /server'), { body: { mail: false } });
-  assertHas(await caller(plain.url)('POST /sign-in-codes', { email }), { status: 409 });
+  assertHas(await caller(plain.url)('POST /sign-in-codes', { email }), { status: 202 });
+  assert.deepEqual(await plain.database.query('TABLE sign_in_codes'), []);
 });

@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import net from 'node:net';
 import { test } from 'node:test';
 import { signUp } from '../support/api.js';
 import { assertHas } from '../support/checks.js';
@@ -78,6 +80,8 @@ test('each kind of invalid event is refused with its field and cause', async () 
     [paid({}, { occurredAt: '1999-12-31T23:59:59Z' }), 'occurredAt', /before 2000/],
     [paid({}, { occurredAt: '2026-06-13T20:30:01+02:00' }), 'occurredAt', /24 hours ahead/],
     [paid({}, { extra: nested(16) }), null, /16 levels/],
+    [paid({ amount: -5 }, { type: 'bill_refunded' }), 'data.amount', /minus sign/],
+    [paid({ productId: 'p', qty: -3 }, { type: 'write_off' }), 'data.qty', /minus sign/],
     ['{"id":', null, /not valid JSON/],
   ];
   for (const [event, field, message] of cases) {
@@ -151,4 +155,36 @@ test('a left-out field keeps its value, null clears it, and a sequence breaks a 
     tableId: null,
     waiterName: 'Ines',
   });
+});
+
+test('a body is UTF-8 whatever its label, and empty texts mean nothing', async () => {
+  const restaurant = await owner.link();
+  const text = JSON.stringify(
+    paid({ waiterName: 'José', tip: '', openedAt: '', paymentMethod: '', guests: '2.0' }),
+  );
+  const headers = {
+    authorization: `Bearer ${restaurant.linkCode}`,
+    'content-type': 'text/plain; charset=ISO-8859-1',
+  };
+  const post = async (body) =>
+    (await fetch(`${server.url}/events`, { method: 'POST', headers, body })).json();
+  assertHas(await post(Buffer.from(text, 'latin1')), { error: { code: 'not_json' } });
+  assertHas(await post(`\ufeff${text.normalize('NFD')}`), { status: 'accepted' });
+  assertHas(await restaurant.read('bills/b1'), {
+    waiterName: 'José',
+    tip: null,
+    paymentMethod: null,
+    guests: 2,
+  });
+});
+
+test('an upload that breaks off leaves no warning', async () => {
+  const restaurant = await owner.link();
+  const socket = net.connect(new URL(server.url).port, '127.0.0.1').resume();
+  socket.end(
+    `POST /events HTTP/1.1\r\nHost: x\r\nAuthorization: Bearer ${restaurant.linkCode}\r\nContent-Length: 99\r\n\r\n{"id":`,
+  );
+  await once(socket, 'close');
+  await restaurant.post(paid());
+  assertHas(await restaurant.read('connection'), { problems: [] });
 });

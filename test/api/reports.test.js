@@ -3,19 +3,10 @@ import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import { signUp } from '../support/api.js';
 import { assertHas } from '../support/checks.js';
+import { stepsSender } from '../support/steps.js';
 import { serverForSuite } from '../support/suite.js';
 
-const server = await serverForSuite();
-const owner = await signUp(server);
-
-/** A restaurant after `[time, type, data]` steps. A bare time is today's, and "06-05 12:00" is another day's. */
-async function restaurantAfter(steps) {
-  const restaurant = await owner.link();
-  await restaurant.till.sendAll(
-    steps.map(([time, type, data]) => restaurant.event(type, data, `2026-${time.padStart(11, '06-12 ')}`)),
-  );
-  return restaurant;
-}
+const restaurantAfter = stepsSender(await signUp(await serverForSuite()));
 
 const idsOf = (records) => records.map(({ id }) => id);
 

@@ -195,9 +195,11 @@ test('check 10: offline, also after a reload, shows cached figures, and a note s
   await app.sees('Offline — showing data from 20:30');
   await app.page.reload();
   await app.figureIs('revenue', '€92.20');
-  await app.sees(/Offline — showing data from .*\d\d:\d\d/);
+  await app.sees(/Offline — showing data from 20:3\d/);
   await app.tab('Bills');
+  await app.press(/^Paid 1/);
   await app.sees('1076', app.part('bill-row'));
+  await app.sees('Bill 1076', app.part('detail'));
   await app.tab('Alerts');
   await app.field('Your note').fill('Ask Marco tomorrow.');
   await app.press(/^Mark read$/);

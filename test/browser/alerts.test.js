@@ -118,3 +118,40 @@ test('a setting that fails to save is undone, and a denied permission is explain
   await app.sees('That change wasn’t saved, so it was undone.');
   await app.page.getByRole('switch', { name: 'Write-offs', checked: true }).waitFor();
 });
+
+test('a second request doesn’t take the first one’s place, and the list shows that both wait', async (t) => {
+  const restaurant = await newRestaurant(server);
+  const app = await openAt(t, restaurant, 'dashboard');
+  for (const percent of [10, 50]) {
+    await restaurant.send('discount_requested', { billId: 'b', percent, answerWithinSeconds: 120 });
+    await app.sees(`${percent}% discount`, app.part('banner'));
+  }
+  assert.match(await app.part('banner').first().textContent(), /10% discount/);
+  await eventually(async () =>
+    assert.equal(await app.part('alert-row').getByText('Needs your answer').count(), 2),
+  );
+});
+
+test('a note left in focus doesn’t overwrite a newer one from another device', async (t) => {
+  const restaurant = await newRestaurant(server);
+  await restaurant.post(deletion(restaurant, 1));
+  const app = await openAt(t, restaurant, 'alerts');
+  await app.field('Your note').fill('From the tablet');
+  await app.sees('Note saved');
+  const [{ id }] = await restaurant.readAll('alerts');
+  await restaurant.call(`PATCH /alerts/${id}`, { note: 'From the phone', read: true });
+  await app.sees('Mark unread');
+  await app.field('Your note').blur();
+  assert.equal(await app.field('Your note').inputValue(), 'From the phone');
+});
+
+test('a time and a threshold are saved as they are typed', async (t) => {
+  const restaurant = await newRestaurant(server);
+  await restaurant.call('PATCH /settings', { quietStart: '23:00', quietEnd: '07:00' });
+  const app = await openAt(t, restaurant, 'settings');
+  await app.field('End').pressSequentially('1045', { delay: 100 });
+  await app.field('Discount threshold').fill('35');
+  await eventually(async () =>
+    assertHas(await restaurant.read('settings'), { quietEnd: '10:45', discountThresholdPct: 35 }),
+  );
+});

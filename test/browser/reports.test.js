@@ -8,7 +8,7 @@ import { appSuite } from '../support/appSuite.js';
 import { SIZES } from '../support/browser.js';
 import { eventually } from '../support/checks.js';
 
-const { server, openAt } = await appSuite();
+const { server, open, openAt } = await appSuite();
 
 const busy = await newRestaurant(server);
 await busy.till.sendAll(
@@ -160,4 +160,38 @@ test('the keyboard reaches the rail, the chart and the tiles, and skips hidden s
   await app.page.keyboard.press('Enter');
   await isAt(app, 'Profit');
   assert.equal(hiddenStops, 0);
+});
+
+test('Back and Forward move between the list and a restaurant, and a senseless address opens today', async (t) => {
+  const app = await open(t, 'restaurants', { owner: busy.owner });
+  await app.press('Harbour Grill');
+  await isAt(app, 'Dashboard');
+  await app.tab('Tables');
+  await isAt(app, 'Tables');
+  for (const [go, title] of [
+    ['goBack', 'Dashboard'],
+    ['goBack', 'Restaurants'],
+    ['goForward', 'Dashboard'],
+  ]) {
+    await app.page[go]();
+    await isAt(app, title);
+  }
+  await app.page.goto(`restaurants/${busy.id}/bills?date=2026-02-31&status=x`);
+  await app.sees('Today, Fri 12 Jun');
+  await app.sees('History');
+});
+
+test('on a phone, a list keeps its place while a bill is open', async (t) => {
+  const app = await openAt(t, busy, 'bills', { viewport: SIZES.phone });
+  await app.part('bill-row').first().waitFor();
+  const place = () => app.part('list').evaluate((list) => list.scrollTop);
+  await eventually(async () => {
+    await app.part('list').evaluate((list) => (list.scrollTop = 1200));
+    assert.ok((await place()) > 1000);
+  });
+  await app.press((await busy.read('bills?date=2026-06-12')).items[17].number);
+  await app.sees('History');
+  await app.page.goBack();
+  await isAt(app, 'Bills');
+  assert.ok((await place()) > 1000);
 });

@@ -35,7 +35,7 @@ export function planStock({ venue, random, emit, at, crewAt }) {
     emit(at(hour, random.between(1, 59)), 'write_off', {
       productId,
       productName,
-      qty: unit.length > 2 ? random.between(1, 4) : random.between(1, 5) / 2,
+      qty: unit.length > 2 ? random.between(2, 4) : random.between(1, 5) / 2,
       staffName: Object.keys(crewAt(hour).others)[0],
       reason: random.pick(['spoiled', 'out of date', 'dropped']),
     });

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { parseArgs } from 'node:util';
 import { askForDiscount, catchUp, eventNow, newMemory, tradeLive } from './live.js';
 import { NAMED_EVENTS } from './namedEvents.js';
@@ -38,9 +39,11 @@ async function main() {
   );
   const shop = { till: createTill({ url, code }), trade: createTrade({ seed, timeZone: zone }) };
 
+  // Each run is about a bill of its own.
+  const number = randomInt(3000, 9999);
   if (event)
     return console.log(
-      `${event}: ${(await shop.till.post(eventNow(event, NAMED_EVENTS.get(event)))).status}`,
+      `${event}: ${(await shop.till.post(eventNow(event, { ...NAMED_EVENTS.get(event), number, billNumber: number }))).status}`,
     );
   if (ask) {
     console.log('Asking the owner for a discount…');

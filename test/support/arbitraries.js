@@ -9,6 +9,7 @@ const amount = fc.oneof(
   oneOf(0, 5, '0.335'),
   fc.integer({ min: -500, max: 20_000 }).map((cents) => (cents / 100).toFixed(2)),
 );
+const size = amount.map(Math.abs);
 const [billId, tableId, productId, otherId] = [
   oneOf('a', 'b', 'c'),
   oneOf('t1', 't2'),
@@ -45,7 +46,7 @@ const DATA_BY_TYPE = {
   bill_deleted: bill,
   bill_paid: record({ id: billId, total: amount }, paidFields),
   bill_merged: record({ id: billId, intoId: billId }),
-  bill_refunded: record({ id: otherId, amount }, { billId: orNull(billId), tax: amount, cost: amount }),
+  bill_refunded: record({ id: otherId, amount: size }, { billId: orNull(billId), tax: amount, cost: amount }),
   discount_requested: record({ billId }, { percent: oneOf(5, 50), amount }),
   dish_removed: record(
     { billId, dishName: oneOf('Tea') },
@@ -54,7 +55,7 @@ const DATA_BY_TYPE = {
   expense_recorded: record({ id: otherId, amount }, { category: orNull(name), date: orNull(date) }),
   cash_moved: record({ amount }, { registerId }),
   cash_reported: record({ amount }, { registerId, counted: fc.boolean() }),
-  write_off: record({ productId, qty: amount }, { productName: name, amount }),
+  write_off: record({ productId, qty: size }, { productName: name, amount }),
   stock_updated: record(
     { id: productId },
     {

@@ -40,10 +40,13 @@ export async function announce(notice) {
   if (!watch || ids.every((id) => watch.announcedIds.has(id)) || !cameWhileWatching(notice)) return;
   watch.announcedIds = new Set([...watch.announcedIds, ...ids].slice(-IDS_REMEMBERED));
 
-  // A till that is waiting for an answer is not pushed off the screen by later news.
-  const byUrgency = (a, b) => (b.decision === 'pending') - (a.decision === 'pending');
+  // Requests that await an answer keep their places, so that no other Approve slides under the owner's finger.
+  const isAwaited = ({ decision }) => decision === 'pending';
   useBanners.setState(({ banners }) => ({
-    banners: [notice, ...banners].sort(byUrgency).slice(0, BANNERS_SHOWN),
+    banners: [
+      ...[...banners, notice].filter(isAwaited),
+      ...[notice, ...banners].filter((each) => !isAwaited(each)),
+    ].slice(0, BANNERS_SHOWN),
   }));
   if (system.isInFront() || (await system.permission()) !== 'granted') await chime();
   else await system.show(notice, targetOf(notice));

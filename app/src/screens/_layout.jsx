@@ -1,6 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
+import { ErrorBoundary } from 'react-error-boundary';
+import { Button } from '../components/atoms';
+import { StateMessage } from '../components/molecules';
+import { clearCache } from '../sync/cache';
 import { useSession } from '../sync/session';
 import { useSync } from '../sync/useSync';
 import { useTheme } from '../utils/theme';
@@ -9,12 +11,20 @@ import { navigationRef } from './(auth)/navigation';
 import { GuestLayout } from './(guest)/_layout';
 import { GUEST_LINKING, OWNER_LINKING } from './linking';
 
-// In a browser this takes hidden screens out of the keyboard's way.
-if (Platform.OS === 'web') enableScreens();
-
 const documentTitle = {
   formatter: (options) => (options?.title ? `${options.title} · Tillsight` : 'Tillsight'),
 };
+
+const Crashed = ({ resetErrorBoundary }) => (
+  <StateMessage
+    icon="alert-circle-outline"
+    tone="danger"
+    title="Something went wrong"
+    text="Your figures and notes are safe."
+  >
+    <Button label="Start again" onPress={resetErrorBoundary} />
+  </StateMessage>
+);
 
 export function RootLayout({ pushChannel }) {
   useSync();
@@ -22,14 +32,16 @@ export function RootLayout({ pushChannel }) {
   const { isDark, page } = useTheme();
   const base = isDark ? DarkTheme : DefaultTheme;
   return (
-    <NavigationContainer
-      key={token}
-      ref={navigationRef}
-      linking={token ? OWNER_LINKING : GUEST_LINKING}
-      theme={{ ...base, colors: { ...base.colors, background: page } }}
-      documentTitle={documentTitle}
-    >
-      {token ? <OwnerLayout pushChannel={pushChannel} /> : <GuestLayout />}
-    </NavigationContainer>
+    <ErrorBoundary FallbackComponent={Crashed} onReset={clearCache}>
+      <NavigationContainer
+        key={token}
+        ref={navigationRef}
+        linking={token ? OWNER_LINKING : GUEST_LINKING}
+        theme={{ ...base, colors: { ...base.colors, background: page } }}
+        documentTitle={documentTitle}
+      >
+        {token ? <OwnerLayout pushChannel={pushChannel} /> : <GuestLayout />}
+      </NavigationContainer>
+    </ErrorBoundary>
   );
 }

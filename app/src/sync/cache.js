@@ -67,12 +67,13 @@ export async function restoreCache() {
   });
 }
 
-useSession.subscribe(({ token }, before) => {
-  if (!before.token || token === before.token) return;
+export function clearCache() {
   queryClient.clear();
   forgetReplies();
   persister.removeClient();
-});
+}
+
+useSession.subscribe(({ token }, before) => before.token && token !== before.token && clearCache());
 
 /** Rewrites cached replies, without making them look newly read. */
 export function editCached(predicate, edit) {

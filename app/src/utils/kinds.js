@@ -43,7 +43,7 @@ export const PAYMENT_METHODS = {
   card: 'Card',
   other: 'Other',
   unknown: 'Method not sent',
-  difference: 'Tips and change',
+  difference: 'Tips and other differences',
 };
 
 export const NOT_SENT = 'Not sent by your till';

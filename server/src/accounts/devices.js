@@ -10,7 +10,7 @@ export async function registerDevice({ clock, db }, session, { pushToken, platfo
      ON CONFLICT (push_token) DO UPDATE SET owner_id = excluded.owner_id, session_id = excluded.session_id,
        platform = excluded.platform, updated_at = excluded.updated_at,
        id = CASE WHEN d.session_id = excluded.session_id THEN d.id ELSE excluded.id END
-     RETURNING id, push_token, platform`,
+     RETURNING id, owner_id, push_token, platform, updated_at`,
     { sessionId: session.id, pushToken, platform, now: new Date(clock.now()) },
   );
   await db.select(

@@ -1,7 +1,6 @@
 import { SIGN_IN_CODE_LENGTH } from '@tillsight/core/fields';
 import { MINUTE_MS } from '@tillsight/core/limits';
 import { wakeJob } from '../delivery/wakeJob.js';
-import { conflict } from '../errors.js';
 import { keyedHash, randomText } from '../secrets.js';
 import { limitedTry } from './limits.js';
 
@@ -13,8 +12,8 @@ export const WRONG_CODE = 'That code is wrong or has expired.';
 const hashOf = (config, ownerId, code) => keyedHash(config, `sign-in-code:${ownerId}`, code);
 
 /** Runs the same statements whether or not the account exists, so that neither the reply nor its speed tells. */
-export async function requestCode({ clock, db, limits, mailer }, email, address) {
-  if (!mailer) throw conflict('mail_off', 'This server has no mail settings, so it can’t send a code.');
+export async function requestCode({ clock, db, limits, log, mailer }, email, address) {
+  if (!mailer) return log.warn('A sign-in code was asked for, but SMTP_URL is not set');
   await limits.codesByAddress.use(address);
   await limits.codesByEmail.use(email);
   await db.transaction(async (transaction) => {

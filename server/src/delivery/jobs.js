@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run } from 'graphile-worker';
 import { endIdleSessions } from '../accounts/sessions.js';
@@ -48,18 +49,17 @@ export function createJobs(context) {
         .join('\n'),
     });
 
-  // Batched, the same loss stops the group's runner, so it is started again.
+  // Batched, the same loss stops the group's runner, so another is started.
+  // The old one may never say that it has finished, and is not waited for.
   async function supervise(group) {
     while (!stopping.aborted) {
       try {
         const runner = await startGroup(group);
-        const ended = new AbortController();
-        const stop = () => runner.stop().catch(() => {});
-        if (stopping.aborted) stop();
-        else stopping.addEventListener('abort', stop, { signal: ended.signal });
-        await runner.promise.finally(() => ended.abort());
+        await once(runner.events, 'pool:gracefulShutdown', { signal: stopping }).catch(() => {});
+        const stopped = runner.stop().catch(() => {});
+        if (stopping.aborted) await stopped;
       } catch (error) {
-        log.warn({ error }, 'The job workers stopped, and will be started again');
+        log.warn({ error }, 'The job workers could not start, and will be tried again');
       }
       if (!stopping.aborted) await sleep(RESTART_AFTER_MS);
     }

@@ -1,27 +1,11 @@
-import { promisify } from 'node:util';
-import express from 'express';
-import { firstIssue, notJson, tooLarge } from '../errors.js';
+import { firstIssue } from '../errors.js';
 import { identifyCaller } from './access.js';
+import { bodyReader } from './bodyReader.js';
 
 function parse(schema, input) {
   const { data, error } = schema.safeParse(input, { error: () => 'Send a JSON object.' });
   if (error) throw firstIssue(error);
   return data;
-}
-
-function bodyReader(maxBodyKb) {
-  // Tills don't all name the content type, and nothing else is taken here.
-  const read = promisify(express.json({ limit: `${maxBodyKb}kb`, type: () => true, strict: false }));
-  const limit = maxBodyKb < 1024 ? `${maxBodyKb} KB` : `${maxBodyKb / 1024} MB`;
-  const overLimit = () => tooLarge(`Send at most ${limit} in one request.`);
-  return async (request, response) => {
-    // The parser would take in the whole body before refusing it.
-    if (request.headers['content-length'] > maxBodyKb * 1024) throw overLimit();
-    await read(request, response).catch((error) => {
-      throw error.status === 413 ? overLimit() : notJson();
-    });
-    return request.body;
-  };
 }
 
 /** A signal for a request that waits: it fires when the caller goes away or the server stops. */

@@ -15,9 +15,7 @@ export const textQuery = z
   .max(1000)
   .overwrite(storableText);
 
-export const searchQuery = textQuery
-  .transform((text) => searchKey(text.replace(/\s+/g, ' ').trim()))
-  .optional();
+export const searchQuery = textQuery.transform((text) => searchKey(text).trim()).optional();
 
 export function choiceQuery(words) {
   const help = `Choose one of: ${words.join(', ')}.`;

@@ -39,9 +39,11 @@ function readId(input, refuse) {
 
 export const id = scalar(ID_HELP, readId);
 
-export const optionalId = scalar(ID_HELP, (input, refuse) =>
-  input === '' ? null : readId(input, refuse),
-).nullish();
+/** May be left out or `null`. Tills also write an empty text for nothing. */
+export const optional = (schema) =>
+  z.preprocess((input) => (input === '' ? null : input), schema.nullable()).optional();
+
+export const optionalId = optional(id);
 
 const TEXT_HELP = `Send text. It is cut after ${MAX_TEXT_LENGTH} characters.`;
 const readText = (input) => cutText(storableText(String(input)).trim(), MAX_TEXT_LENGTH);
@@ -50,10 +52,13 @@ export const text = scalar(TEXT_HELP, readText);
 
 export const optionalText = scalar(TEXT_HELP, (input) => readText(input) || null).nullish();
 
-// Figures are grouped by name, so odd spaces must not make two people of one.
-const readName = (input) => readText(input).replace(/\p{Zs}+/gu, ' ');
+// Figures are grouped by name, so odd spaces or composed accents must not make two people of one.
+const readName = (input) => readText(String(input).normalize()).replace(/\p{Zs}+/gu, ' ');
 
-export const name = scalar(TEXT_HELP, readName);
+export const name = scalar(
+  TEXT_HELP,
+  (input, refuse) => readName(input) || refuse('Send the person’s name.'),
+);
 
 export const optionalName = scalar(TEXT_HELP, (input) => readName(input) || null).nullish();
 
@@ -71,11 +76,17 @@ export const amount = scalar(
   },
 );
 
-export const optionalAmount = amount.nullish();
+export const optionalAmount = optional(amount);
+
+// Some tills write what is taken away with a minus sign, and others would mean an undoing by it.
+export const unsignedAmount = amount.refine(
+  (value) => value >= 0,
+  'Send this without a minus sign. It is taken off as it is.',
+);
 
 export const wholeNumber = (min, max) =>
   scalar(`Send a whole number from ${min} to ${max}.`, (input, refuse) => {
-    const number = /^\s*-?\d{1,16}\s*$/.test(input) ? Number(input) : NaN;
+    const number = /^\s*-?\d{1,16}(\.0+)?\s*$/.test(input) ? Number(input) : NaN;
     return number >= min && number <= max ? number : refuse();
   });
 

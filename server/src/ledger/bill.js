@@ -115,13 +115,18 @@ export function lineAmount({ amount, qty, price, discountPct }) {
 
 /**
  * Splits a bill's total by how it was paid, as `[method, amount]` pairs that add up to it exactly.
- * What split payments hold beyond the total (a tip, or change) goes under `difference`.
+ * What split payments hold beyond the total and the tip was given back in cash. Any rest goes under `difference`.
  */
-export function takingsByMethod({ total, paymentMethod, payments }) {
+export function takingsByMethod({ total, tip, paymentMethod, payments }) {
   if (paymentMethod !== 'other' || !payments?.length) return [[paymentMethod ?? 'unknown', decimal(total)]];
   const paidBy = (method) =>
     sum(payments.filter((part) => part.method === method).map((part) => part.amount));
-  const parts = [...new Set(payments.map((part) => part.method))].map((method) => [method, paidBy(method)]);
+  const excess = sum(payments.map(({ amount }) => amount)).minus(sum([total, tip]));
+  const change = excess.gt(ZERO) && excess.lte(paidBy('cash')) ? excess : ZERO;
+  const parts = [...new Set(payments.map((part) => part.method))].map((method) => [
+    method,
+    paidBy(method).minus(method === 'cash' ? change : ZERO),
+  ]);
   const difference = decimal(total).minus(sum(parts.map(([, amount]) => amount)));
   return difference.eq(ZERO) ? parts : [...parts, ['difference', difference]];
 }

@@ -11,7 +11,7 @@ export function foldShift(events) {
     else if (shift.startAt && shift.endAt) shift = { ...shift, ...data, startAt: at, endAt: null };
     else shift = { ...shift, ...data, startAt: shift.startAt ?? at };
   }
-  return shift.startAt ? shift : null;
+  return shift.startAt && { ...shift, endAt: shift.endAt && Math.max(shift.startAt, shift.endAt) };
 }
 
 export function shiftStatus({ startAt, endAt }, now) {

@@ -83,6 +83,7 @@ export async function listBills(restaurant, { status, date, search, limit, curso
 
 const presentLine = (line) => ({
   id: line.lineId,
+  billId: line.billId,
   dishName: line.dishName,
   qty: quantityText(line.qty),
   price: amountText(line.price),

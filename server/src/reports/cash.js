@@ -2,11 +2,14 @@ import { amountText, decimal, sum } from '@tillsight/core/money';
 import { kindsSent } from '../restaurants/view.js';
 import { allOf, cursorValue, keysetPage, pageQuery } from './paging.js';
 
-const sendsMovements = (restaurant) => kindsSent(restaurant).cashMovements;
+/**
+ * SQL for what report `r` should have said. Until its register has had a movement there is nothing to expect,
+ * and a difference would be a false one.
+ */
+export const EXPECTED_CASH = `(SELECT r.expected FROM events e WHERE (e.restaurant_id, e.record_id) = (r.restaurant_id, r.register_id)
+  AND e.type = 'cash_moved' AND e.at <= r.at ORDER BY e.at LIMIT 1)`;
 
-function present(restaurant, { id, registerId, at, amount, counted, staffName, ...report }) {
-  // With no movements from the till there is nothing to expect of a count, and a difference would be a false one.
-  const expected = sendsMovements(restaurant) ? report.expected : null;
+function present(restaurant, { id, registerId, at, amount, counted, staffName, expected }) {
   return {
     id,
     registerId,
@@ -37,7 +40,7 @@ async function cashSalesAfter(restaurant, at) {
 /** The registers now. `cashSalesSince` is given only for a till that reports balances and no movements. */
 export async function cashNow(restaurant) {
   const rows = await restaurant.select(
-    `SELECT r.*, s.amount AS balance FROM ${LAST_REPORTS} ORDER BY s.register_id <> 'main', s.register_id`,
+    `SELECT r.*, ${EXPECTED_CASH}, s.amount AS balance FROM ${LAST_REPORTS} ORDER BY s.register_id <> 'main', s.register_id`,
   );
   if (rows.length === 0) return { cash: null, registers: [], cashSalesSince: null };
   return {
@@ -48,7 +51,7 @@ export async function cashNow(restaurant) {
       movedSince: amountText(row.movedAfter),
       lastReport: present(restaurant, row),
     })),
-    cashSalesSince: sendsMovements(restaurant)
+    cashSalesSince: kindsSent(restaurant).cashMovements
       ? null
       : await cashSalesAfter(restaurant, Math.max(...rows.map(({ at }) => at))),
   };
@@ -58,7 +61,7 @@ const MOST_COUNTS = 200;
 
 export async function cashCountsOn(restaurant, date) {
   const rows = await restaurant.select(
-    `SELECT * FROM cash_reports WHERE restaurant_id = $restaurantId AND date = $date AND counted
+    `SELECT r.*, ${EXPECTED_CASH} FROM cash_reports r WHERE restaurant_id = $restaurantId AND date = $date AND counted
      ORDER BY at DESC, id LIMIT ${MOST_COUNTS}`,
     { date },
   );

@@ -56,7 +56,11 @@ async function figuresAfter(restaurant, date, instant) {
   return [
     figuresOfSales(await total(salesColumns, 'bills', "status = 'paid' AND listed_at")),
     figuresOfRefunds(
-      await total('sum(amount) AS amount, sum(tax) AS tax, sum(cost) AS cost', 'refunds', 'at'),
+      await total(
+        'sum(amount) AS amount, sum(tax) AS tax, sum(cost) AS cost',
+        'refunds',
+        'NOT voided AND at',
+      ),
     ),
     figuresOfExpenses(await total('sum(amount) AS amount', 'expenses', 'at')),
   ];

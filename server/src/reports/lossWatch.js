@@ -5,11 +5,13 @@ import { LOSS_MEASURES, lossEntries, lossTotal } from './losses.js';
 import { compareWithTeam, STAFF_MEASURES } from './worthALook.js';
 
 async function totalsOf(restaurant, range) {
-  const revenue = sum((await readDays(restaurant, range)).map((day) => day.revenue));
+  const days = await readDays(restaurant, range);
+  const tradingDays = days.filter(({ paidBills }) => paidBills > 0).length;
+  const revenue = sum(days.map((day) => day.revenue));
   const measures = {};
   for (const measure of LOSS_MEASURES) measures[measure] = await lossTotal(restaurant, measure, range);
   const total = sum(Object.values(measures).map(({ amount }) => amount));
-  return { ...range, revenue: amountText(revenue), total: amountText(total), measures };
+  return { ...range, tradingDays, revenue: amountText(revenue), total: amountText(total), measures };
 }
 
 // A case counts for the bill's waiter and not for whoever signed it off, since managers sign for everyone.

@@ -1,6 +1,7 @@
 // Where money leaks. Each measure is one list of entries, and its total, the staff's counts and the list that an
 // owner opens are all read from it, so that they agree.
 import { amountText } from '@tillsight/core/money';
+import { EXPECTED_CASH } from './cash.js';
 import { allOf, cursorValue, keysetPage, pageQuery } from './paging.js';
 
 const billOf = (alias, column) => `LEFT JOIN LATERAL (
@@ -10,8 +11,13 @@ const ENTRY_COLUMNS =
   'restaurant_id, date, at, id, amount, subject, staff_name, waiter_name, bill_id, alert_id';
 
 const ENTRIES = {
-  deletions: `SELECT restaurant_id, date, listed_at, id, total, number, NULL, waiter_name, id, NULL
-    FROM bills WHERE status = 'deleted' AND merged_into_id IS NULL`,
+  // The alert has the total at the time of the deletion, which a till may zero afterwards.
+  deletions: `SELECT restaurant_id, date, listed_at, id, amount, number, staff_name, waiter_name, id, NULL
+    FROM bills b, LATERAL (
+      SELECT amount, staff_name FROM (
+        SELECT * FROM alerts WHERE (ref_id, restaurant_id) = (b.id, b.restaurant_id) OFFSET 0) of_bill
+      WHERE type = 'bill_deleted' ORDER BY occurred_at DESC, event_id DESC LIMIT 1) deletion
+    WHERE status = 'deleted' AND merged_into_id IS NULL`,
   removedDishes: `SELECT restaurant_id, date, occurred_at, event_id, amount, details->>'dishName', staff_name, waiter_name, ref_id, a.id
     FROM alerts a ${billOf('a', 'ref_id')} WHERE type = 'dish_removed'`,
   discounts: `SELECT restaurant_id, date, listed_at, id, abs(discount_total), number, NULL, waiter_name, id, NULL
@@ -20,10 +26,8 @@ const ENTRIES = {
     FROM refunds r ${billOf('r', 'bill_id')} WHERE NOT voided`,
   writeOffs: `SELECT a.restaurant_id, date, occurred_at, event_id, amount, coalesce(details->>'productName', p.name), staff_name, NULL, NULL, a.id
     FROM alerts a LEFT JOIN products p ON (p.id, p.restaurant_id) = (a.ref_id, a.restaurant_id) WHERE type = 'write_off'`,
-  // With no movements from the till, a lower count is no shortfall.
   cashShortfalls: `SELECT restaurant_id, date, at, id, expected - amount, register_id, staff_name, NULL, NULL, NULL
-    FROM cash_reports WHERE counted AND amount < expected
-      AND (SELECT sent_types ? 'cash_moved' FROM restaurants WHERE id = $restaurantId)`,
+    FROM cash_reports r WHERE counted AND amount < ${EXPECTED_CASH}`,
 };
 
 export const LOSS_MEASURES = Object.keys(ENTRIES);

@@ -8,6 +8,7 @@ const NO_WRITE_OFFS = { count: 0, unpriced: 0, amount: 0, qty: 0 };
 
 const presentProduct = (product) => ({
   id: product.id,
+  restaurantId: product.restaurantId,
   name: productName(product),
   unit: product.unit,
   quantity: quantityText(product.quantity),

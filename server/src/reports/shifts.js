@@ -63,6 +63,7 @@ export async function listShifts(restaurant, { status, limit, cursor }) {
   const sales = await salesByShift(restaurant, rows.filter(hasKnownEnd));
   const present = (shift) => ({
     id: shift.id,
+    restaurantId: restaurant.id,
     staffName: shift.staffName,
     role: shift.role,
     status: shiftStatus(shift, now),

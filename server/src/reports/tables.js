@@ -30,6 +30,7 @@ export async function readTables(restaurant) {
   const [tables, openBills] = await Promise.all([
     restaurant.select(
       `SELECT id, label, area, seats, state, (stamps #>> '{state,at}')::float AS reported_at,
+         (stamps #>> '{freed,at}')::float AS last_freed_at,
          (SELECT at FROM table_departures d WHERE (d.restaurant_id, d.table_id) = (t.restaurant_id, t.id)
           ORDER BY at DESC LIMIT 1) AS last_left_at
        FROM dining_tables t WHERE restaurant_id = $restaurantId AND removed IS NOT TRUE`,
@@ -40,12 +41,13 @@ export async function readTables(restaurant) {
     ),
   ]);
   const billsByTable = groupBy(openBills, ({ tableId }) => `#${tableId}`);
-  return tables.map(({ state, reportedAt, lastLeftAt, ...table }) => ({
+  return tables.map(({ state, reportedAt, lastLeftAt, lastFreedAt, ...table }) => ({
     ...table,
     ...tableState({
       report: state && { state, at: reportedAt },
       openBills: billsByTable[`#${table.id}`] ?? [],
       lastLeftAt,
+      lastFreedAt,
     }),
   }));
 }
@@ -55,6 +57,7 @@ export async function listTables(restaurant) {
   const { calendar, now } = restaurant;
   const present = ({ id, label, area, seats, state, seatedAt, bills }) => ({
     id,
+    restaurantId: restaurant.id,
     label: label ?? id,
     name: tableName(id, label),
     area,

@@ -29,6 +29,8 @@ async function withCardFigures(db, restaurants) {
   });
 }
 
+export const readRestaurant = async ({ db }, restaurant) => (await withCardFigures(db, [restaurant]))[0];
+
 export async function listRestaurants(context, ownerId, query) {
   const rows = await context.db.Restaurant.findAll({ where: { ownerId }, order: ['createdAt', 'id'] });
   const { items, nextCursor } = slicePage(rows, query);

@@ -3,7 +3,8 @@ import { rescheduleSummary } from '../alerts/settings.js';
 import { conflict, notSignedIn, orNotFound } from '../errors.js';
 import { refileHistory } from '../intake/refile.js';
 import { linkCodeHash, newLinkCode } from './linkCode.js';
-import { presentRestaurant, restaurantView } from './view.js';
+import { readRestaurant } from './list.js';
+import { restaurantView } from './view.js';
 
 export async function createRestaurant(context, ownerId, fields) {
   const { config, clock, db, feed } = context;
@@ -24,7 +25,7 @@ export async function createRestaurant(context, ownerId, fields) {
     return created.get();
   });
   feed.changed(row);
-  return { ...presentRestaurant(restaurantView(context, row)), linkCode };
+  return { ...(await readRestaurant(context, restaurantView(context, row))), linkCode };
 }
 
 /** Waits for intake's lock on the restaurant, so that nothing is accepted on the old code after the reply. */
@@ -52,7 +53,7 @@ export async function changeRestaurant(context, { id }, changes) {
     return after;
   });
   feed.changed(restaurant);
-  return presentRestaurant(restaurant);
+  return readRestaurant(context, restaurant);
 }
 
 /** Removes every row of the restaurants that match. Their locks keep arriving events out. */

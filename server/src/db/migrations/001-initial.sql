@@ -91,6 +91,7 @@ CREATE TABLE events (
   PRIMARY KEY (id, restaurant_id)
 );
 CREATE INDEX events_by_record ON events (restaurant_id, kind, record_id, at);
+CREATE INDEX events_moving_cash ON events (restaurant_id, record_id, at) WHERE type = 'cash_moved';
 CREATE INDEX events_with_cost ON events (restaurant_id, record_id, at)
   WHERE type = 'stock_updated' AND data ? 'costPrice';
 

@@ -6,17 +6,19 @@ import { inSlices } from '../../intake/inSlices.js';
 import { readEvent } from '../../intake/readEvent.js';
 
 async function takeEvents({ intake }, { till, readBody }) {
-  const sent = await readBody().catch(async (error) => {
-    // Logged like any rejected event, so that the owner learns of it.
-    await intake.submit(till, [{ id: null, type: null, error }]);
+  // Logged like any rejected event, so that the owner learns of it. A till repeats a broken-off request by itself.
+  async function refuse(error) {
+    if (error.code !== 'cut_off') await intake.submit(till, [{ id: null, type: null, error }]);
     throw error;
-  });
+  }
+
+  const sent = await readBody().catch(refuse);
   if (!Array.isArray(sent)) {
     const [result] = await intake.submit(till, [readEvent(sent)]);
     if (result.error) throw result.error;
     return result;
   }
-  if (sent.length > MAX_BATCH) throw tooLarge(`Send at most ${MAX_BATCH} events in one request.`);
+  if (sent.length > MAX_BATCH) return refuse(tooLarge(`Send at most ${MAX_BATCH} events in one request.`));
   return { results: await intake.submit(till, await inSlices(sent, readEvent)) };
 }
 

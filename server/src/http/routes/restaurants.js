@@ -2,14 +2,13 @@ import { dayStartHourField, restaurantNameField } from '@tillsight/core/fields';
 import { z } from 'zod';
 import { cursorValue, pageQuery } from '../../reports/paging.js';
 import { currencyField, timeZoneField } from '../../restaurants/choices.js';
-import { listRestaurants, readInbox } from '../../restaurants/list.js';
+import { listRestaurants, readInbox, readRestaurant } from '../../restaurants/list.js';
 import {
   changeRestaurant,
   createRestaurant,
   deleteRestaurant,
   regenerateLinkCode,
 } from '../../restaurants/manage.js';
-import { presentRestaurant } from '../../restaurants/view.js';
 
 const details = z.object({
   name: restaurantNameField,
@@ -40,7 +39,7 @@ export const restaurantRoutes = [
   {
     route: 'GET /restaurants/:restaurantId',
     summary: 'One restaurant',
-    handle: (_, { restaurant }) => presentRestaurant(restaurant),
+    handle: (context, { restaurant }) => readRestaurant(context, restaurant),
   },
   {
     route: 'PATCH /restaurants/:restaurantId',

@@ -39,7 +39,7 @@ function saveBill(filing, restaurant, bill) {
       lineCount: bill.lines.length,
       listedAt,
       date: restaurant.calendar.dayOf(listedAt),
-      searchKey: searchKey(`${bill.number ?? ''}\n${bill.waiterName ?? ''}`),
+      searchKey: `${searchKey(bill.number ?? '')}\n${searchKey(bill.waiterName ?? '')}`,
     }),
   );
 }

@@ -1,5 +1,5 @@
 import { insertMissingInto, upsertInto } from '../../db/bulkWriter.js';
-import { setFieldsIfLater } from '../../ledger/order.js';
+import { applyTableEvent } from '../../ledger/table.js';
 import { withRows } from './records.js';
 
 const SAVE_TABLE = upsertInto('DiningTable');
@@ -11,7 +11,6 @@ export async function fileTables(filing, records) {
   const isReported = ({ fresh }) => fresh.length > 0;
   for (const record of records) if (!isReported(record)) filing.add(ENSURE_TABLE, blank(record));
   for (const record of await withRows(filing, 'dining_tables', records.filter(isReported))) {
-    const apply = (table, event) => setFieldsIfLater(table, event, event.data);
-    filing.add(SAVE_TABLE, record.fresh.reduce(apply, record.row ?? blank(record)));
+    filing.add(SAVE_TABLE, record.fresh.reduce(applyTableEvent, record.row ?? blank(record)));
   }
 }

@@ -13,6 +13,6 @@ export const useStyles = themedStyles((theme) => ({
     borderColor: theme.borderStrong,
     backgroundColor: theme.card,
   },
-  narrow: { minWidth: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 8 },
+  narrow: { minWidth: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 9 },
   active: { borderColor: theme.primary, backgroundColor: theme.primary },
 }));

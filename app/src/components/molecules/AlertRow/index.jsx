@@ -15,8 +15,10 @@ export function AlertRow({ alert, money, time, isCard, ...props }) {
     <Shape
       {...{ icon, tone, hasChevron: false, lines: 2, testID: 'alert-row' }}
       title={alertTitle(alert)}
+      titleTone={alert.decision === 'pending' ? 'warning' : undefined}
       weight={alert.read ? 'medium' : 'bold'}
       subtitle={dotted(
+        alert.decision === 'pending' && 'Needs your answer',
         alert.isWaiting && 'Waiting to send',
         alertSummary(alert),
         alert.note && 'with your note',

@@ -31,6 +31,7 @@ export function EndlessList({ query, toRows = (items) => items, renderRow, colum
         onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
         maintainVisibleContentPosition={{ disabled: isAtTop }}
         keyboardShouldPersistTaps="handled"
+        nestedScrollEnabled
         tabIndex={0}
       />
     </Column>

@@ -1,9 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { FIRST_DATE } from '@tillsight/core/periods';
 import dayjs from 'dayjs';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
-import { useTheme } from '../../../utils/theme';
+import { FONT, RADIUS, useTheme } from '../../../utils/theme';
+import { useDraft } from '../../../utils/useDraft';
 import { AppText, Icon, Touchable } from '../../atoms';
 import { Dialog, DialogButtons } from '../Dialog';
 import { Labelled } from '../TextField';
@@ -66,41 +67,57 @@ const overlay = {
   inset: 0,
   width: '100%',
   height: '100%',
-  padding: 0,
+  boxSizing: 'border-box',
+  padding: '0 8px',
+  borderRadius: RADIUS.control,
+  font: `16px ${FONT.regular}`,
   border: 0,
-  opacity: 0,
   cursor: 'pointer',
 };
 
-// The browser's own input lies unseen over the label, so a tap opens its picker and the keyboard can type in it.
+// The browser's own input lies unseen over the label, so a tap opens its picker. For the keyboard it shows.
 function BrowserPickerButton({ title, mode, value, max, onChange, disabled, style, children }) {
-  const { primary, isDark } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
-  const [halfTyped, setHalfTyped] = useState(null);
+  const { card, text, isDark } = useTheme();
+  const [isTyping, setIsTyping] = useState(false);
+  const input = useRef();
+  const { draft, type, flush, discard } = useDraft(
+    (typed) => input.current?.validity.valid && onChange(typed),
+  );
+
   function change({ target }) {
-    setHalfTyped(target.validity.valid ? null : target.value);
-    if (target.validity.valid) onChange(target.value);
+    type(target.value);
+    if (!isTyping) finish();
   }
+
+  function finish() {
+    flush();
+    discard();
+    setIsTyping(false);
+  }
+
   return (
-    <View
-      style={[style, disabled && { opacity: 0.5 }, isFocused && { boxShadow: `inset 0 0 0 2px ${primary}` }]}
-    >
+    <View style={[style, disabled && { opacity: 0.5 }]}>
       {children}
       <input
         required
+        ref={input}
         type={mode}
         aria-label={title}
-        value={halfTyped ?? value}
+        value={draft ?? value}
         {...(mode === 'date' && { min: FIRST_DATE, max })}
         disabled={disabled}
-        style={{ ...overlay, colorScheme: isDark ? 'dark' : 'light' }}
+        style={{
+          ...overlay,
+          opacity: Number(isTyping),
+          background: card,
+          color: text,
+          colorScheme: isDark ? 'dark' : 'light',
+        }}
         onChange={change}
         onClick={({ target }) => target.showPicker?.()}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => {
-          setIsFocused(false);
-          setHalfTyped(null);
-        }}
+        onKeyDown={() => setIsTyping(true)}
+        onKeyUp={() => setIsTyping(true)}
+        onBlur={finish}
       />
     </View>
   );

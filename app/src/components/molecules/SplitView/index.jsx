@@ -4,14 +4,23 @@ import { SPACE } from '../../../utils/theme';
 import { Card, Column, Row } from '../../atoms';
 import { StateMessage } from '../StateMessage';
 
+// On a short screen the search and filters scroll away, to leave the list some room.
+const SHORTEST_LIST = 400;
+
 /** A list beside its detail, or beside `prompt` while there is none. A phone shows one of the two. */
 export function SplitView({ list, detail, prompt, isDetailOpen }) {
-  const { isPhone, isWide, gutter, gap } = useLayout();
+  const { isPhone, isWide, fontScale, gutter, gap } = useLayout();
   return (
     <Row fill gap={gap} align="stretch" style={{ padding: gutter, paddingBottom: 0 }}>
       {!(isPhone && isDetailOpen) && (
-        <Column fill gap={10}>
-          {list}
+        <Column fill>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ flex: 1, gap: 10, minHeight: SHORTEST_LIST * fontScale }}
+          >
+            {list}
+          </ScrollView>
         </Column>
       )}
       {(!isPhone || isDetailOpen) && (

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { formatMoney } from '@tillsight/core/money';
 import { useEffect, useMemo } from 'react';
-import { Button } from '../../../components/atoms';
+import { Platform } from 'react-native';
+import { Button, Column } from '../../../components/atoms';
 import { Header, Loadable, Page, StateMessage } from '../../../components/molecules';
 import { forgetRestaurants } from '../../../sync/cache';
 import { ACCOUNT, cached, RESTAURANTS, SERVER, warm } from '../../../sync/sources';
@@ -34,6 +36,16 @@ function useWarmScreens({ id, today }) {
   }, [id, today]);
 }
 
+// In a browser, this keeps a screen that was left out of the keyboard's way, and its lists where they were.
+function HiddenWhenLeft({ children }) {
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <Column fill style={isHidden && { visibility: 'hidden' }}>
+      {children}
+    </Column>
+  );
+}
+
 function RestaurantTabs({ details }) {
   const { isPhone } = useLayout();
   const restaurant = useMemo(
@@ -50,6 +62,7 @@ function RestaurantTabs({ details }) {
       <Tabs.Navigator
         backBehavior="fullHistory"
         layout={(props) => <RestaurantFrame {...props} />}
+        screenLayout={({ children }) => <HiddenWhenLeft>{children}</HiddenWhenLeft>}
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition: isPhone ? 'bottom' : 'left' }}
       >

@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { createContext, useContext, useState } from 'react';
 import { useLayout } from '../../../utils/layout';
+import { paramsOf } from './params';
 
 export const RestaurantContext = createContext(null);
 
@@ -9,8 +10,7 @@ export const useRestaurant = () => useContext(RestaurantContext);
 
 /** A screen's params, which are also its address, and a way to change some. */
 export function useParams() {
-  const { params = {} } = useRoute();
-  return [params, useNavigation().setParams];
+  return [paramsOf(useRoute(), useRestaurant().today), useNavigation().setParams];
 }
 
 /** Opens other screens. A record opens beside its list on a tablet, and as a screen of its own on a phone. */

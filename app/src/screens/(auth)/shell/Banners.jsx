@@ -7,12 +7,14 @@ import { AppText, Card, Column, IconButton, IconTile, Row, Touchable } from '../
 import { dismissBanner, targetOf, useBanners } from '../../../notifications/announcer';
 import { useInbox, useLiveAnywhere } from '../../../sync/useLive';
 import { ALERT_KINDS, billName } from '../../../utils/kinds';
+import { useSettled } from '../../../utils/useSettled';
 import { alertSource } from '../(restaurant)/Alerts/api';
 import { openAlert } from '../navigation';
 import { DecisionButtons } from './DecisionButtons';
 import { useStyles } from './styles';
 
 const SHOWN_MS = 8000;
+const HELD_AFTER_MOVING_MS = 700;
 
 function useDismissal(id, isDue) {
   useEffect(() => {
@@ -22,9 +24,10 @@ function useDismissal(id, isDue) {
 }
 
 // It follows the live alert, since the answer may be given on another device.
-function AwaitedAnswer({ notice }) {
+function AwaitedAnswer({ notice, place }) {
   const alert = useLiveAnywhere(alertSource(notice.restaurantId, notice.id)).data ?? notice;
   const currency = useInbox()?.find(({ id }) => id === notice.restaurantId)?.currency;
+  const hasJustMoved = useSettled(place, HELD_AFTER_MOVING_MS) !== place;
   useDismissal(notice.id, alert.decision !== 'pending');
   return (
     <>
@@ -36,12 +39,12 @@ function AwaitedAnswer({ notice }) {
           )}
         </AppText>
       )}
-      <DecisionButtons alert={alert} />
+      <DecisionButtons alert={alert} isHeld={hasJustMoved} />
     </>
   );
 }
 
-function Banner({ notice }) {
+function Banner({ notice, place }) {
   const styles = useStyles();
   const { icon = 'notifications-outline', tone } = ALERT_KINDS[notice.type] ?? {};
   const awaitsAnswer = notice.decision === 'pending';
@@ -68,7 +71,7 @@ function Banner({ notice }) {
         </Touchable>
         <IconButton icon="close" label="Dismiss" tone="muted" onPress={() => dismissBanner(notice.id)} />
       </Row>
-      {awaitsAnswer && <AwaitedAnswer notice={notice} />}
+      {awaitsAnswer && <AwaitedAnswer notice={notice} place={place} />}
     </Card>
   );
 }
@@ -77,8 +80,8 @@ export function Banners() {
   const [styles, { top }] = [useStyles(), useSafeAreaInsets()];
   return (
     <View style={[styles.stack, { top }]}>
-      {useBanners(({ banners }) => banners).map((notice) => (
-        <Banner key={notice.id} notice={notice} />
+      {useBanners(({ banners }) => banners).map((notice, place) => (
+        <Banner key={notice.id} notice={notice} place={place} />
       ))}
     </View>
   );

@@ -13,7 +13,7 @@ const OUTCOMES = {
 };
 
 /** Approve and Decline, while the till waits. An answer is never queued: late, it would mislead. */
-export function DecisionButtons({ alert }) {
+export function DecisionButtons({ alert, isHeld }) {
   const secondsLeft = Math.ceil((Date.parse(alert.answerBy) - useNow(1000)) / 1000);
   const isOffline = useIsOffline();
   const answer = useAction((decision) =>
@@ -25,7 +25,7 @@ export function DecisionButtons({ alert }) {
     OUTCOMES[answer.result?.decision ?? alert.decision] ?? (secondsLeft <= 0 && OUTCOMES.expired);
   if (outcome) return <Notice {...outcome} />;
 
-  const disabled = isOffline || answer.isBusy;
+  const disabled = isOffline || isHeld || answer.isBusy;
   const timeLeft = `${Math.floor(secondsLeft / 60)}:${String(secondsLeft % 60).padStart(2, '0')}`;
   return (
     <Column gap="sm">

@@ -1,40 +1,31 @@
 import { MAX_NOTE_LENGTH } from '@tillsight/core/limits';
 import { characterCount, cutText } from '@tillsight/core/text';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { AppText, Button, Column, Row } from '../../../../components/atoms';
 import { ConfirmDialog, TextField } from '../../../../components/molecules';
 import { saveNote } from '../../../../sync/changeQueue';
 import { useOwnerId } from '../../../../sync/session';
 import { useDialog } from '../../../../utils/useDialog';
+import { useDraft } from '../../../../utils/useDraft';
 import { useRestaurant } from '../context';
-
-const SAVE_AFTER_MS = 700;
 
 /** The owner's note. It saves itself after a pause in typing, and on leaving. `children` follow its buttons. */
 export function NoteEditor({ alert, children }) {
   const { time } = useRestaurant();
   const [ownerId] = useState(useOwnerId());
-  const [draft, setDraft] = useState(null);
+  const { draft, type, flush, discard } = useDraft((typed) =>
+    saveNote(ownerId, alert, typed.trim() ? cutText(typed, MAX_NOTE_LENGTH) : null),
+  );
   const text = draft ?? alert.note ?? '';
   const over = characterCount(text) - MAX_NOTE_LENGTH;
-  const note = text.trim() ? cutText(text, MAX_NOTE_LENGTH) : null;
-  const isUnsaved = note !== alert.note;
-
-  const save = () => isUnsaved && saveNote(ownerId, alert, note);
-  const saveLatest = useEffectEvent(save);
-  useEffect(() => {
-    const timer = setTimeout(() => saveLatest(), SAVE_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [draft]);
-  useEffect(() => () => void saveLatest(), []);
 
   function finishTyping() {
-    save();
-    if (over <= 0) setDraft(null);
+    flush();
+    if (over <= 0) discard();
   }
 
   function remove() {
-    setDraft(null);
+    discard();
     saveNote(ownerId, alert, null);
   }
 
@@ -45,7 +36,7 @@ export function NoteEditor({ alert, children }) {
     onConfirm: remove,
   });
   const saved =
-    alert.note && alert.noteSavedAt && !isUnsaved ? `Note saved at ${time(alert.noteSavedAt)}` : '';
+    alert.note && alert.noteSavedAt && text === alert.note ? `Note saved at ${time(alert.noteSavedAt)}` : '';
   return (
     <Column gap="sm" style={{ marginTop: 'auto' }}>
       <TextField
@@ -56,7 +47,7 @@ export function NoteEditor({ alert, children }) {
         placeholder="Only you can see this"
         value={text}
         error={over > 0 && `Only the first ${MAX_NOTE_LENGTH} characters are saved. Shorten it by ${over}.`}
-        onChangeText={setDraft}
+        onChangeText={type}
         onBlur={finishTyping}
       />
       <Row gap="md">

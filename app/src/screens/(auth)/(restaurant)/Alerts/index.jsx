@@ -34,11 +34,18 @@ const withDayHeadings = (alerts) =>
 export function AlertsScreen() {
   const restaurant = useRestaurant();
   const [{ type, unread, alertId }, setParams] = useParams();
-  const query = useLiveList(alertsSource(restaurant, { type, unread }));
+  const query = useLiveList({
+    ...alertsSource(restaurant, { type, unread }),
+    within: {
+      source: alertsSource(restaurant),
+      keeps: (alert) => (!type || alert.type === type) && !(unread && alert.read),
+    },
+  });
   const { items, lastAlertSeq } = query.data ?? {};
-  const shownId = useShownId(alertId, items, dotted(type, unread));
+  const listKey = dotted(type, unread);
+  const shownId = useShownId(alertId, items, listKey);
   const [open, unreadCount] = [useOpen(), useUnreadCount(restaurant.id)];
-  const { isPhone } = useLayout();
+  const { isPhone, isShort } = useLayout();
   const [typeDialog, chooseType] = useDialog(OptionDialog, {
     title: 'Type',
     options: TYPES,
@@ -78,8 +85,9 @@ export function AlertsScreen() {
         />
         {isPhone && <Chip icon="eye-outline" label="Loss watch" onPress={() => open.screen('LossWatch')} />}
       </Choices>
-      <PermissionOffer />
+      {!isShort && <PermissionOffer />}
       <EndlessList
+        key={listKey}
         query={query}
         toRows={withDayHeadings}
         renderRow={renderRow}

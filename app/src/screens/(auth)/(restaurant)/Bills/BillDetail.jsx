@@ -1,10 +1,12 @@
 import { negated } from '@tillsight/core/money';
 import { AppText, Column, Pill, Row } from '../../../../components/atoms';
 import { AlertRow, Facts, Loadable, Notice, SkeletonRows, Timeline } from '../../../../components/molecules';
+import { useIsOffline } from '../../../../sync/connection';
+import { cached } from '../../../../sync/sources';
 import { useLive } from '../../../../sync/useLive';
 import { BILL_STATUSES, billName, PAYMENT_METHODS } from '../../../../utils/kinds';
 import { useOpen, useRestaurant } from '../context';
-import { billSource } from './api';
+import { billSource, billsSource } from './api';
 import { Lines } from './Lines';
 
 export const statusOf = ({ status, mergedInto }) =>
@@ -55,10 +57,17 @@ export function BillDetail({ billId }) {
   const restaurant = useRestaurant();
   const { money, time } = restaurant;
   const open = useOpen();
+  const query = useLive(billSource(restaurant, billId));
+  const listed =
+    useIsOffline() &&
+    !query.data &&
+    cached(billsSource(restaurant))
+      ?.pages.flatMap(({ items }) => items)
+      .find(({ id }) => id === billId);
   const paymentOf = ({ payments, paymentMethod }) =>
-    payments.length > 1 && paymentMethod === 'other' ? 'Split' : PAYMENT_METHODS[paymentMethod];
+    payments?.length > 1 && paymentMethod === 'other' ? 'Split' : PAYMENT_METHODS[paymentMethod];
   return (
-    <Loadable query={useLive(billSource(restaurant, billId))} skeleton={<SkeletonRows count={4} />}>
+    <Loadable query={listed ? { data: listed } : query} skeleton={<SkeletonRows count={4} />}>
       {(bill) => (
         <>
           <Row gap="md">
@@ -81,20 +90,30 @@ export function BillDetail({ billId }) {
               Payment: paymentOf(bill),
             }}
           />
-          <Lines lines={bill.lines} />
-          <Totals bill={bill} />
-          <Timeline title="History" history={bill.history} money={money} time={time} />
-          {bill.alerts.map((alert) => (
-            <AlertRow
-              key={alert.id}
-              isCard
-              isInset
-              alert={alert}
-              money={money}
-              time={time}
-              onPress={() => open.alert(alert.id)}
+          {listed ? (
+            <Notice
+              tone="muted"
+              icon="cloud-offline-outline"
+              text="Its dishes and history load when you are back online."
             />
-          ))}
+          ) : (
+            <>
+              <Lines lines={bill.lines} />
+              <Totals bill={bill} />
+              <Timeline title="History" history={bill.history} money={money} time={time} />
+              {bill.alerts.map((alert) => (
+                <AlertRow
+                  key={alert.id}
+                  isCard
+                  isInset
+                  alert={alert}
+                  money={money}
+                  time={time}
+                  onPress={() => open.alert(alert.id)}
+                />
+              ))}
+            </>
+          )}
         </>
       )}
     </Loadable>

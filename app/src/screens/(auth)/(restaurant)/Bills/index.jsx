@@ -1,4 +1,4 @@
-import { dotted } from '@tillsight/core/text';
+import { dotted, searchKey } from '@tillsight/core/text';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText, Pill } from '../../../../components/atoms';
@@ -62,8 +62,16 @@ export function BillsScreen() {
   const [{ date, status, billId }, setParams] = useParams();
   const [typed, setTyped] = useState('');
   const search = useSettled(typed.trim());
-  const query = useLiveList(billsSource(useRestaurant(), { date, status, search }));
-  const shownId = useShownId(billId, query.data?.items, dotted(date, status, search));
+  const restaurant = useRestaurant();
+  const keeps = (bill) =>
+    (!status || bill.status === status) &&
+    searchKey(dotted(bill.number, bill.tableLabel, bill.waiterName)).includes(searchKey(search));
+  const query = useLiveList({
+    ...billsSource(restaurant, { date, status, search }),
+    within: { source: billsSource(restaurant, { date }), keeps },
+  });
+  const listKey = dotted(date, status, search);
+  const shownId = useShownId(billId, query.data?.items, listKey);
   const open = useOpen();
 
   const list = (
@@ -75,6 +83,7 @@ export function BillsScreen() {
         onChange={(value) => setParams({ status: value, billId: undefined })}
       />
       <EndlessList
+        key={listKey}
         query={query}
         renderRow={(bill) => (
           <BillRow bill={bill} isSelected={bill.id === shownId} onPress={() => open.bill(bill.id)} />

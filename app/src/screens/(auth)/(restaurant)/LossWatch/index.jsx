@@ -24,6 +24,8 @@ function Totals({ watch }) {
         </Figure>
         <AppText variant="caption">
           against {earlier(previous.total)} in the {days} days before
+          {previous.tradingDays < watch.tradingDays / 2 &&
+            `, only ${previous.tradingDays} of which had sales`}
         </AppText>
       </Column>
       <Column>
@@ -53,8 +55,7 @@ function Totals({ watch }) {
 }
 
 export function LossWatchScreen() {
-  const [params, setParams] = useParams();
-  const days = Number(params.days ?? 30);
+  const [{ days = 30 }, setParams] = useParams();
   return (
     <Page>
       <Choices

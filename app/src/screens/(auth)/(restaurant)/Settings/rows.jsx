@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Column, Toggle } from '../../../../components/atoms';
 import { ListRow, TextField } from '../../../../components/molecules';
 import { useIsOffline } from '../../../../sync/connection';
+import { useDraft } from '../../../../utils/useDraft';
 
 export const ToggleRow = ({ isOn, onChange, ...row }) => (
   <ListRow {...row}>
@@ -16,18 +17,18 @@ export const UnderRow = ({ children }) => (
   </Column>
 );
 
-/** A number that is checked by `rule`, and saved on Enter or on leaving the field. */
+/** A number that is checked by `rule`, and saved as it is typed. */
 export function NumberSetting({ value, rule, onChange, ...field }) {
-  const [draft, setDraft] = useState(null);
   const [error, setError] = useState(null);
+  const { draft, type, flush, discard } = useDraft((typed) => {
+    const result = rule.safeParse(typed);
+    setError(result.error?.issues[0].message);
+    if (result.success) onChange(result.data);
+  });
 
   function finish() {
-    if (draft === null) return;
-    const result = rule.safeParse(draft);
-    setError(result.error?.issues[0].message);
-    if (!result.success) return;
-    setDraft(null);
-    onChange(result.data);
+    flush();
+    if (rule.safeParse(draft).success) discard();
   }
 
   return (
@@ -38,7 +39,7 @@ export function NumberSetting({ value, rule, onChange, ...field }) {
         readOnly={useIsOffline()}
         value={draft ?? String(value)}
         error={error}
-        onChangeText={setDraft}
+        onChangeText={type}
         onBlur={finish}
         {...field}
       />

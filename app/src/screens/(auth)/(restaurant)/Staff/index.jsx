@@ -21,14 +21,15 @@ const EMPTY = {
 
 export function StaffScreen() {
   const restaurant = useRestaurant();
-  const [{ status = 'open' }, setParams] = useParams();
+  const [{ shifts: status = 'open' }, setParams] = useParams();
   const [open, now, { isPhone, gutter, gap }] = [useOpen(), useNow(), useLayout()];
   return (
     <Column fill gap={gap} style={{ padding: gutter, paddingBottom: 0 }}>
-      <Choices options={TABS} value={status} onChange={(value) => setParams({ status: value })}>
+      <Choices options={TABS} value={status} onChange={(value) => setParams({ shifts: value })}>
         <Chip icon="eye-outline" label="Loss watch" onPress={() => open.screen('LossWatch')} />
       </Choices>
       <EndlessList
+        key={status}
         query={useLiveList(shiftsSource(restaurant, status))}
         columns={isPhone ? 1 : 2}
         gap={gap}

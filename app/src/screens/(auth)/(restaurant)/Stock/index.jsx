@@ -1,4 +1,4 @@
-import { counted } from '@tillsight/core/text';
+import { counted, searchKey } from '@tillsight/core/text';
 import { useState } from 'react';
 import { AppText, Pill } from '../../../../components/atoms';
 import { EndlessList, RowCard, SearchField, SplitView, StateMessage } from '../../../../components/molecules';
@@ -38,7 +38,14 @@ export function StockScreen() {
   const [{ productId }] = useParams();
   const [typed, setTyped] = useState('');
   const search = useSettled(typed.trim());
-  const query = useLiveList(productsSource(useRestaurant(), search));
+  const restaurant = useRestaurant();
+  const query = useLiveList({
+    ...productsSource(restaurant, search),
+    within: {
+      source: productsSource(restaurant),
+      keeps: ({ name }) => searchKey(name).includes(searchKey(search)),
+    },
+  });
   const shownId = useShownId(productId, query.data?.items, search);
   const open = useOpen();
 
@@ -49,6 +56,7 @@ export function StockScreen() {
         <AppText variant="label">{counted(query.data.lowCount, 'product')} below minimum</AppText>
       )}
       <EndlessList
+        key={search}
         query={query}
         renderRow={(product) => (
           <ProductRow

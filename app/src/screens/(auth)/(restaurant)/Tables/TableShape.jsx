@@ -1,4 +1,4 @@
-import { counted } from '@tillsight/core/text';
+import { counted, dotted } from '@tillsight/core/text';
 import { View } from 'react-native';
 import { AppText, Icon, Pill, Row, Touchable } from '../../../../components/atoms';
 import { useTheme } from '../../../../utils/theme';
@@ -27,7 +27,9 @@ function Seated({ table: { openBills, openTotal, seatedAt, awaitsBill }, now }) 
       )}
       <AppText variant="small" align="center">
         {time(seatedAt)} · {durationLabel(now - Date.parse(seatedAt))}
-        {openBills.length > 1 && `\n${counted(openBills.length, 'bill')}`}
+      </AppText>
+      <AppText variant="small" weight="medium" align="center">
+        {dotted('Occupied', openBills.length > 1 && counted(openBills.length, 'bill'))}
       </AppText>
     </>
   );

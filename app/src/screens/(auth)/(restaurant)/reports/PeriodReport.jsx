@@ -64,9 +64,7 @@ function ExportDialog({ period, date, onClose }) {
 /** A report for a day, week or month, with the controls that choose and export the period. */
 export function PeriodReport({ source, children }) {
   const restaurant = useRestaurant();
-  const [params, setParams] = useParams();
-  const { date } = params;
-  const period = PERIODS.includes(params.period) ? params.period : 'day';
+  const [{ date, period = 'day' }, setParams] = useParams();
   const [dialog, openExport] = useDialog(ExportDialog, { period, date: date ?? restaurant.today });
   return (
     <Page>

@@ -16,6 +16,7 @@ import { restaurantSource } from '../../LinkRestaurant/api';
 import { openRestaurant } from '../../navigation';
 import { Frame } from '../../shell/Frame';
 import { useRestaurant } from '../context';
+import { paramsOf } from '../params';
 import { isTab } from './TabBar';
 
 const PILLS = {
@@ -97,9 +98,9 @@ export function RestaurantFrame({ state, descriptors, children }) {
   });
   const stepper = options.isDated && !closeDetail && (
     <DateStepper
-      date={route.params?.date}
+      date={paramsOf(route, today).date}
       today={today}
-      onChange={(date) => navigation.setParams({ date })}
+      onChange={(date) => navigation.setParams({ date, billId: undefined })}
     />
   );
 
