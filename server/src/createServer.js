@@ -15,7 +15,7 @@ import { createLog } from './log.js';
 
 const WEB_ROOT = fileURLToPath(new URL('../../app/dist', import.meta.url));
 
-/** Migrates the database, starts the workers and listens. Gives `{ url, runDueJobs, close }`. */
+/** Migrates the database, listens and starts the timed tasks. Gives `{ url, runDueJobs, close }`. */
 export async function createServer({
   config,
   clock = Date,
@@ -35,8 +35,8 @@ export async function createServer({
   context.limits = createAccountLimits(context);
   context.gate = createGate(context);
   context.intake = createIntakeQueue(context);
-  const jobs = createJobs(context);
-  await migrate(context.patientDb, jobs.workerOptions);
+  context.jobs = createJobs(context);
+  await migrate(context.patientDb);
   context.feed = createFeed(context);
 
   const server = createHttpServer(createApp(context, { extraRoutes, webRoot }));
@@ -45,17 +45,17 @@ export async function createServer({
   const url = `http://${['0.0.0.0', '::', '::1'].includes(config.host) ? 'localhost' : config.host}:${server.address().port}`;
   context.publicUrl = config.publicUrl ?? url;
   if (context.mailer && !config.publicUrl) log.warn(`PUBLIC_URL is not set, so links in mail lead to ${url}`);
-  await jobs.start();
+  context.jobs.start();
 
   return {
     url,
-    runDueJobs: jobs.runDue,
+    runDueJobs: context.jobs.runDue,
 
     /** Finishes the requests and jobs in hand. */
     async close() {
       stop.abort();
       const sweep = setInterval(() => server.closeIdleConnections(), 100);
-      await Promise.all([context.feed.close(), jobs.finish()]);
+      await Promise.all([context.feed.close(), context.jobs.finish()]);
       clearInterval(sweep);
       await Promise.all([context.db, context.patientDb].map(({ sequelize }) => sequelize.close()));
     },

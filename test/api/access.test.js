@@ -48,7 +48,7 @@ test('every route refuses no token, the wrong kind of credential, and another ow
 
 async function tablesHolding(...texts) {
   const tables = await server.database.query(
-    "SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables WHERE schemaname IN ('public', 'graphile_worker')",
+    "SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables WHERE schemaname NOT IN ('pg_catalog', 'information_schema')",
   );
   const search = tables
     .map(({ name }) => `SELECT '${name}' AS name FROM ${name} t WHERE t::text LIKE ANY($1)`)

@@ -1,6 +1,5 @@
 import { SIGN_IN_CODE_LENGTH } from '@tillsight/core/fields';
 import { MINUTE_MS } from '@tillsight/core/limits';
-import { wakeJob } from '../delivery/wakeJob.js';
 import { keyedHash, randomText } from '../secrets.js';
 import { limitedTry } from './limits.js';
 
@@ -12,20 +11,18 @@ export const WRONG_CODE = 'That code is wrong or has expired.';
 const hashOf = (config, ownerId, code) => keyedHash(config, `sign-in-code:${ownerId}`, code);
 
 /** Runs the same statements whether or not the account exists, so that neither the reply nor its speed tells. */
-export async function requestCode({ clock, db, limits, log, mailer }, email, address) {
+export async function requestCode({ clock, db, jobs, limits, log, mailer }, email, address) {
   if (!mailer) return log.warn('A sign-in code was asked for, but SMTP_URL is not set');
   await limits.codesByAddress.use(address);
   await limits.codesByEmail.use(email);
-  await db.transaction(async (transaction) => {
-    await db.select(
-      `INSERT INTO sign_in_codes (owner_id, tries, expires_at, mail_due_at)
+
+  await db.select(
+    `INSERT INTO sign_in_codes (owner_id, tries, expires_at, mail_due_at)
        SELECT id, 0, $expiresAt, $now FROM owners WHERE email = $email
        ON CONFLICT (owner_id) DO UPDATE SET code_hash = NULL, tries = 0, expires_at = $expiresAt, mail_due_at = $now`,
-      { email, now: new Date(clock.now()), expiresAt: new Date(clock.now() + CODE_MINUTES * MINUTE_MS) },
-      transaction,
-    );
-    await wakeJob(db, 'codes', { transaction });
-  });
+    { email, now: new Date(clock.now()), expiresAt: new Date(clock.now() + CODE_MINUTES * MINUTE_MS) },
+  );
+  jobs.wake('codes');
 }
 
 /** Makes the code only as it is mailed, so that it is never stored in the clear. */

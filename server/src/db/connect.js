@@ -59,7 +59,7 @@ export function connectDatabase({ databaseUrl, databasePoolSize }, { isPatient =
   };
 }
 
-/** A plain pool for the libraries that need one. A cut connection must neither crash us nor keep its slot. */
+/** A plain pool for a library that needs one. A cut connection must neither crash us nor keep its slot. */
 export function createPool({ config, log }, max) {
   const pool = new pg.Pool({ ...CONNECTION, connectionString: config.databaseUrl, max });
   const report = (error) => log.warn({ error }, 'A database connection was lost');

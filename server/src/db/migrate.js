@@ -1,11 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import { runMigrations } from 'graphile-worker';
 import { SequelizeStorage, Umzug } from 'umzug';
 
 const MIGRATION_LOCK = 7_115_164;
 
 /** Brings the schema up to date. The lock lets several servers start at once. */
-export async function migrate({ sequelize }, workerOptions) {
+export async function migrate({ sequelize }) {
   const umzug = new Umzug({
     migrations: {
       glob: ['migrations/*.sql', { cwd: import.meta.dirname }],
@@ -22,7 +21,6 @@ export async function migrate({ sequelize }, workerOptions) {
         transaction,
       },
     );
-    await runMigrations(workerOptions);
     await umzug.up();
   });
 }

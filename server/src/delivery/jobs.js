@@ -1,87 +1,55 @@
-import { once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, run } from 'graphile-worker';
+// What is due is a time on our own rows, written in the transaction that caused it. These tasks only look for it:
+// at once when woken, and on a timer, which covers a crash or a wake-up lost with another process.
+import { MINUTE_MS } from '@tillsight/core/limits';
+import pLimit from 'p-limit';
 import { endIdleSessions } from '../accounts/sessions.js';
-import { createPool } from '../db/connect.js';
 import { sendDueAlertMail } from './mail/alertMail.js';
 import { sendDueCodes } from './mail/codeMail.js';
 import { sendDueSilenceNotices } from './mail/silenceMail.js';
 import { sendDueSummaries } from './mail/summaryMail.js';
 import { sendDuePushes } from './push.js';
-import { wakeJob } from './wakeJob.js';
 
-const RESTART_AFTER_MS = 1000;
-
-// Each group has workers of its own, so that a hung mail server delays no push, and a round of summaries no code.
-const WORKER_GROUPS = [
-  { concurrency: 4, tasks: { push: sendDuePushes } },
-  { concurrency: 2, tasks: { codes: sendDueCodes } },
-  {
-    concurrency: 3,
-    tasks: {
-      alert_mail: sendDueAlertMail,
-      silence_mail: sendDueSilenceNotices,
-      summaries: sendDueSummaries,
-      sessions: endIdleSessions,
-    },
-  },
-];
+// Each has turns of its own, so that a hung mail server delays no push, and a round of summaries no code.
+const TASKS = {
+  push: { work: sendDuePushes, atOnce: 16, everyMs: 5000 },
+  codes: { work: sendDueCodes, atOnce: 2 },
+  alertMail: { work: sendDueAlertMail },
+  silenceMail: { work: sendDueSilenceNotices },
+  summaries: { work: sendDueSummaries },
+  sessions: { work: endIdleSessions },
+};
 
 export function createJobs(context) {
-  const { db, log, stopping } = context;
-  const pgPool = createPool(context, WORKER_GROUPS.length + 2);
-  const logger = new Logger(() => (level, message) => log[level === 'error' ? 'warn' : 'debug'](message));
-  const workerOptions = { pgPool, logger, noHandleSignals: true };
-  const tasks = WORKER_GROUPS.flatMap((group) => Object.entries(group.tasks));
-  let supervisors = [];
+  const { log, stopping } = context;
+  const turns = new Map(Object.entries(TASKS).map(([name, { atOnce = 1 }]) => [name, pLimit(atOnce)]));
+  const inHand = new Set();
 
-  const startGroup = (group) =>
-    run({
-      ...workerOptions,
-      concurrency: group.concurrency,
-      // Unbatched, a connection lost while a job is being completed is an unhandled rejection, which ends the process.
-      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-      taskList: Object.fromEntries(
-        Object.entries(group.tasks).map(([name, task]) => [name, () => task(context)]),
-      ),
-      crontab: Object.keys(group.tasks)
-        .map((name) => `* * * * * ${name} ?max=1&jobKey=${name}`)
-        .join('\n'),
-    });
-
-  // Batched, the same loss stops the group's runner, so another is started.
-  // The old one may never say that it has finished, and is not waited for.
-  async function supervise(group) {
-    while (!stopping.aborted) {
-      try {
-        const runner = await startGroup(group);
-        await once(runner.events, 'pool:gracefulShutdown', { signal: stopping }).catch(() => {});
-        const stopped = runner.stop().catch(() => {});
-        if (stopping.aborted) await stopped;
-      } catch (error) {
-        log.warn({ error }, 'The job workers could not start, and will be tried again');
-      }
-      if (!stopping.aborted) await sleep(RESTART_AFTER_MS);
-    }
+  /** Call after the commit. A run that is still waiting for its turn will see this work too. */
+  function wake(name) {
+    const inTurn = turns.get(name);
+    if (stopping.aborted || inTurn.pendingCount > 0) return;
+    const run = inTurn(TASKS[name].work, context)
+      .catch((error) => log.warn({ error, task: name }, 'A task failed, and will run again'))
+      .then(() => inHand.delete(run));
+    inHand.add(run);
   }
 
   return {
-    workerOptions,
+    wake,
 
-    async start() {
-      for (const [name] of tasks) await wakeJob(db, name);
-      supervisors = WORKER_GROUPS.map(supervise);
+    start() {
+      for (const [name, { everyMs = MINUTE_MS }] of Object.entries(TASKS)) {
+        const timer = setInterval(wake, everyMs, name);
+        stopping.addEventListener('abort', () => clearInterval(timer));
+        wake(name);
+      }
     },
 
-    /** Does at once what the workers do every minute. */
+    /** Does at once what the timers would. */
     async runDue() {
-      for (const [, task] of tasks) await task(context);
+      for (const { work } of Object.values(TASKS)) await work(context);
     },
 
-    /** Waits for the jobs in hand, once the server is stopping. */
-    async finish() {
-      await Promise.all(supervisors);
-      await pgPool.end();
-    },
+    finish: () => Promise.all(inHand),
   };
 }

@@ -5,7 +5,6 @@ import pTimeout from 'p-timeout';
 import { signedInDevices } from '../accounts/devices.js';
 import { findAlerts } from '../alerts/list.js';
 import { restaurantView } from '../restaurants/view.js';
-import { wakeJob } from './wakeJob.js';
 
 const SEND_TIMEOUT_MS = 10_000;
 // A claimed alert falls due again after this, in case its process dies before sending.
@@ -44,7 +43,6 @@ async function pushForRestaurant(context, restaurantId, claimed) {
       { pushDueAt: afterMs ? clock.now() + afterMs : null, pushTries: tries + 1 },
       { where },
     );
-    if (afterMs) await wakeJob(db, 'push', { afterMs });
   }
   await Promise.all(noticesFor(restaurant, alerts.toReversed()).map(deliver));
 }
@@ -58,7 +56,7 @@ export async function sendDuePushes(context) {
      RETURNING id, restaurant_id, push_tries`,
     { now: new Date(clock.now()), claimUntil: new Date(clock.now() + CLAIM_MS) },
   );
-  if (claimed.length === CLAIMED_AT_ONCE) await wakeJob(db, 'push');
+  if (claimed.length === CLAIMED_AT_ONCE) context.jobs.wake('push');
   const byRestaurant = Object.entries(groupBy(claimed, 'restaurantId'));
   await Promise.all(byRestaurant.map(([id, alerts]) => pushForRestaurant(context, id, alerts)));
 }

@@ -1,4 +1,3 @@
-import { wakeJob } from '../delivery/wakeJob.js';
 import { badLinkCode } from '../errors.js';
 import { calendarOf } from '../ledger/calendar.js';
 import { fileEvents } from './filing/fileEvents.js';
@@ -24,7 +23,7 @@ const resultOf = ({ id, status, error }) => (error ? { id, status, error } : { i
  * Gives each request `{ results }` or `{ error }`, or neither when its restaurant was locked and skipped.
  */
 export async function commitRequests(context, requests, { waitForLocks }) {
-  const { db, feed } = context;
+  const { db, feed, jobs } = context;
 
   async function store(transaction) {
     const ids = requests.map(({ till }) => till.restaurantId);
@@ -45,7 +44,7 @@ export async function commitRequests(context, requests, { waitForLocks }) {
       filing,
       verdicts.flatMap(({ fresh }) => fresh ?? []),
     );
-    if (filing.hasPushDue) await wakeJob(db, 'push', { transaction });
+    if (filing.hasPushDue) transaction.afterCommit(() => jobs.wake('push'));
 
     const news = verdicts.filter(({ status, isReused }) => status !== 'duplicate' || isReused);
     const outcomes = entries.map((entry) => {
