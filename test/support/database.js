@@ -9,6 +9,16 @@ export async function scratchDatabase() {
   return {
     url,
     query: (sql, values) => queryOnce(url, sql, values),
-    drop: () => queryOnce(withDatabaseName(url, 'postgres'), `DROP DATABASE ${name} WITH (FORCE)`),
+
+    // Not WITH (FORCE), which an ordinary role may not use while autovacuum is at work there.
+    async drop() {
+      const admin = withDatabaseName(url, 'postgres');
+      await queryOnce(
+        admin,
+        'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+        [name],
+      );
+      await queryOnce(admin, `DROP DATABASE ${name}`);
+    },
   };
 }
