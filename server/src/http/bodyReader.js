@@ -17,13 +17,14 @@ export function bodyReader(maxBodyKb) {
     if (request.headers['content-length'] > maxBodyKb * 1024) throw overLimit();
     const isOnItsWay = !request.complete;
     if (isOnItsWay) request.setTimeout(STALLED_AFTER_MS);
+    const wasCutOff = () => !request.body && !request.socket?.readable;
     try {
       await read(request, response);
-      if (request.readableAborted) throw cutOff();
+      if (wasCutOff()) throw cutOff();
       return request.body?.length ? JSON.parse(utf8.decode(request.body)) : undefined;
     } catch (error) {
       if (error.status === 413) throw overLimit();
-      throw request.readableAborted ? cutOff() : notJson();
+      throw wasCutOff() ? cutOff() : notJson();
     } finally {
       if (isOnItsWay) request.socket?.setTimeout(0);
     }
