@@ -1,13 +1,18 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import * as SecureStore from 'expo-secure-store';
-import { AppState } from 'react-native';
+import { AppState, Dimensions, Platform } from 'react-native';
 import { App } from '../../app/src/App';
 import { navigationRef, openRestaurant } from '../../app/src/screens/(auth)/navigation';
 import { usePreferences } from '../../app/src/sync/preferences';
 import { endSession } from '../../app/src/sync/session';
 
-export const server = JSON.parse(process.env.NATIVE_TEST_SERVER);
+const tablet = { width: 1180, height: 820, scale: 2, fontScale: 1 };
+Dimensions.set({ window: tablet, screen: tablet });
+
+const { url, now, [Platform.OS]: samples } = JSON.parse(process.env.NATIVE_TEST_SERVER);
+
+export const server = { url, now, ...samples };
 export const grill = server.restaurants['Harbour Grill'];
 
 export const sees = async (text) => (await screen.findAllByText(text))[0];

@@ -18,18 +18,24 @@ const project = (platform) => ({
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|d3-|internmap))',
   ],
-  // These two reach the server through Node's network, since there is no device's.
-  moduleNameMapper: Object.fromEntries(
-    ['axios', 'socket.io-client', 'engine.io-client', 'ws'].map((name) => [
-      `^${name}$`,
-      require.resolve(name),
-    ]),
-  ),
+  moduleNameMapper: {
+    // These reach the server through Node's network, since there is no device's.
+    ...Object.fromEntries(
+      ['axios', 'socket.io-client', 'engine.io-client', 'ws'].map((name) => [
+        `^${name}$`,
+        require.resolve(name),
+      ]),
+    ),
+    // Metro takes this library's source, and only there are its worklets recognised.
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
 });
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
   testTimeout: 120_000,
-  maxWorkers: 1,
+  maxWorkers: 2,
   forceExit: true,
 };

@@ -8,8 +8,9 @@ import { startServer } from '../support/server.js';
 const { resolve } = createRequire(import.meta.url);
 
 const server = await startServer();
-const samples = {};
-await prepareSamples(server, samples, 2);
+// An owner for each platform, so that neither hears the other's alerts.
+const samples = { ios: {}, android: {} };
+for (const state of Object.values(samples)) await prepareSamples(server, state, 2);
 
 const env = {
   ...process.env,
