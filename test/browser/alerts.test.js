@@ -33,7 +33,17 @@ test('an alert at another restaurant is announced, a tap opens it, and old alert
 
 test('behind other windows, an alert is a system notification', async (t) => {
   const restaurant = await newRestaurant(server);
-  const before = (page) => page.addInitScript(() => (document.hasFocus = () => false));
+  // It notes each one that Chromium has accepted. Asking for the list instead can drop one that is being shown.
+  const before = (page) =>
+    page.addInitScript(() => {
+      document.hasFocus = () => false;
+      window.shownTitles = [];
+      const { showNotification } = ServiceWorkerRegistration.prototype;
+      ServiceWorkerRegistration.prototype.showNotification = async function (title, options) {
+        await showNotification.call(this, title, options);
+        window.shownTitles.push(title);
+      };
+    });
   const app = await openAt(t, restaurant, 'dashboard', {
     serviceWorkers: 'allow',
     permissions: ['notifications'],
@@ -42,10 +52,7 @@ test('behind other windows, an alert is a system notification', async (t) => {
   await app.page.evaluate(() => navigator.serviceWorker.ready);
   await restaurant.post(deletion(restaurant, 7));
   await app.part('banner').waitFor();
-  const titles = () =>
-    app.page.evaluate(async () =>
-      (await (await navigator.serviceWorker.ready).getNotifications()).map(({ title }) => title),
-    );
+  const titles = () => app.page.evaluate(() => window.shownTitles);
   await eventually(async () => assert.deepEqual(await titles(), ['Bill 7 deleted']));
 });
 
