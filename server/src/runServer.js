@@ -20,6 +20,8 @@ export async function runServer({ environment = readEnvironment(), ...parts } = 
   try {
     const config = readConfig(environment);
     const log = createLog(config);
+    // Sequelize reports a lost transaction on the console, and has no setting for that.
+    console.warn = (message) => log.warn(String(message));
     const server = await createServer({ config, log, ...parts });
     log.info({ url: server.url }, 'Tillsight is listening');
 

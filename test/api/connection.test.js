@@ -20,10 +20,25 @@ test('a rejected event is a problem until it is sent corrected, and a reused id 
   assertHas(await restaurant.read('dashboard'), { revenue: '12.50', doubts: { rejected: 0, reusedIds: 1 } });
 });
 
-test('the log is bounded', async () => {
+test('a batch that is too long is a problem until all its parts have come', async () => {
+  const restaurant = await owner.link();
+  const events = Array.from({ length: 1001 }, () => restaurant.event('cash_moved', { amount: 1 }));
+  async function rejectedAfter(batch) {
+    await restaurant.post(batch);
+    return (await restaurant.read('dashboard')).doubts;
+  }
+  assertHas(await rejectedAfter(events), { rejected: 1 });
+  assertHas(await rejectedAfter(events.slice(0, 500)), { rejected: 1 });
+  assertHas(await rejectedAfter(events.slice(500)), { rejected: 0 });
+  assertHas(await rejectedAfter(events), { rejected: 0, reusedIds: 0 });
+});
+
+test('the log is bounded, and a problem is listed for two weeks', async () => {
   const restaurant = await owner.link();
   await restaurant.post(Array.from({ length: 300 }, (_, id) => ({ id })));
   assert.equal((await restaurant.read('connection')).problems.length, 100);
+  server.clock.set('2026-06-26T20:31:00+02:00');
+  assertHas(await restaurant.read('connection'), { problems: [] });
 });
 
 test('a clock that is off is told from a backlog', async () => {

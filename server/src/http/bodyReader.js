@@ -6,6 +6,12 @@ const STALLED_AFTER_MS = 15_000;
 
 const utf8 = new TextDecoder('utf-8', { fatal: true });
 
+/** The most bytes that a body may come to. A chunked or compressed one doesn't say beforehand. */
+export function mostBodyBytes({ headers }) {
+  const isUnstated = headers['transfer-encoding'] || headers['content-encoding'];
+  return isUnstated ? Infinity : Number(headers['content-length'] ?? 0);
+}
+
 /** Reads a body as JSON in UTF-8, whatever its content type says, since tills don't all name it right. */
 export function bodyReader(maxBodyKb) {
   const read = promisify(express.raw({ limit: `${maxBodyKb}kb`, type: () => true }));

@@ -1,6 +1,6 @@
 import { firstIssue } from '../errors.js';
 import { identifyCaller } from './access.js';
-import { bodyReader } from './bodyReader.js';
+import { bodyReader, mostBodyBytes } from './bodyReader.js';
 
 function parse(schema, input) {
   const { data, error } = schema.safeParse(input, { error: () => 'Send a JSON object.' });
@@ -39,7 +39,7 @@ export function mountRoutes(app, context, routes) {
         params: request.params,
         query: query && parse(query, withoutBlanks(request.query)),
         body: body && parse(body, (await readBody(request, response)) ?? {}),
-        bodyBytes: Number(request.headers['content-length'] ?? 0),
+        bodyBytes: mostBodyBytes(request),
         readBody: () => readBody(request, response),
         untilGone: () => untilGone(context, response),
         download: (name) => stampTime(context, response).attachment(name),

@@ -1,15 +1,7 @@
-import { decimal, sum, ZERO } from '@tillsight/core/money';
+import { decimal, ZERO } from '@tillsight/core/money';
+import { paymentAfter } from './payment.js';
 
-const COPIED_FIELDS = [
-  'number',
-  'tableId',
-  'waiterName',
-  'guests',
-  'discountTotal',
-  'tax',
-  'tip',
-  'payments',
-];
+const COPIED_FIELDS = ['number', 'tableId', 'waiterName', 'guests', 'discountTotal', 'tax', 'tip'];
 const NO_LINES = [];
 
 const isBillEvent = ({ type }) => type.startsWith('bill_');
@@ -34,12 +26,9 @@ const newBill = ({ at, data }) => ({
   lastEventAt: at,
 });
 
-function methodAfter(bill, { payments, paymentMethod }) {
-  const methods = [...new Set(payments?.map((payment) => payment.method))];
-  if (methods.length > 1) return 'other';
-  if (methods.length === 1) return paymentMethod ?? methods[0];
-  return paymentMethod === undefined ? bill.paymentMethod : paymentMethod;
-}
+/** The total that an event gives its bill, if any. Tills zero a voided bill, but the owner needs to know its worth. */
+export const statedTotal = ({ type, data }) =>
+  type === 'bill_deleted' && ZERO.eq(data.total ?? 0) ? null : (data.total ?? data.billTotal);
 
 const STATUS_AFTER = {
   bill_reopened: 'open',
@@ -54,9 +43,8 @@ function applyBillEvent(known, event, calendar) {
   for (const field of COPIED_FIELDS) if (data[field] !== undefined) bill[field] = data[field];
   if (data.lines !== undefined) bill.lines = data.lines ?? NO_LINES;
   if (data.openedAt !== undefined) bill.openedAt = data.openedAt && calendar.instantOf(data.openedAt);
-  bill.paymentMethod = methodAfter(bill, data);
-  // Tills zero a voided bill, and the owner needs to know what it was worth.
-  if (data.total != null && !(type === 'bill_deleted' && ZERO.eq(data.total))) bill.total = data.total;
+  Object.assign(bill, paymentAfter(bill, event));
+  bill.total = statedTotal(event) ?? bill.total;
 
   const status = STATUS_AFTER[type];
   if (!status) return bill;
@@ -112,23 +100,3 @@ export function lineAmount({ amount, qty, price, discountPct }) {
   const full = decimal(qty).times(price);
   return (discountPct == null ? full : full.minus(full.times(discountPct).div(100))).round(2);
 }
-
-/**
- * Splits a bill's total by how it was paid, as `[method, amount]` pairs that add up to it exactly.
- * What split payments hold beyond the total and the tip was given back in cash. Any rest goes under `difference`.
- */
-export function takingsByMethod({ total, tip, paymentMethod, payments }) {
-  if (paymentMethod !== 'other' || !payments?.length) return [[paymentMethod ?? 'unknown', decimal(total)]];
-  const paidBy = (method) =>
-    sum(payments.filter((part) => part.method === method).map((part) => part.amount));
-  const excess = sum(payments.map(({ amount }) => amount)).minus(sum([total, tip]));
-  const change = excess.gt(ZERO) && excess.lte(paidBy('cash')) ? excess : ZERO;
-  const parts = [...new Set(payments.map((part) => part.method))].map((method) => [
-    method,
-    paidBy(method).minus(method === 'cash' ? change : ZERO),
-  ]);
-  const difference = decimal(total).minus(sum(parts.map(([, amount]) => amount)));
-  return difference.eq(ZERO) ? parts : [...parts, ['difference', difference]];
-}
-
-export const cashTaken = (bill) => takingsByMethod(bill).find(([method]) => method === 'cash')?.[1] ?? ZERO;

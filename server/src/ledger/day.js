@@ -1,5 +1,6 @@
 import { decimal, ZERO } from '@tillsight/core/money';
-import { lineAmount, takingsByMethod } from './bill.js';
+import { lineAmount } from './bill.js';
+import { takingsByMethod } from './payment.js';
 
 export const DAY_AMOUNTS = ['revenue', 'costOfGoods', 'expenses', 'tax', 'refunds', 'tips'];
 export const DAY_COUNTS = ['paidBills', 'guests', 'uncostedLines', 'billsWithoutLines'];

@@ -1,9 +1,9 @@
 // "Can I trust these figures?"
-import { MINUTE_MS } from '@tillsight/core/limits';
+import { DAY_MS, MINUTE_MS } from '@tillsight/core/limits';
 import { amountText, decimal } from '@tillsight/core/money';
 import { kindsSent, linkState } from '../restaurants/view.js';
 
-const CLOSINGS_SHOWN = 14;
+const DAYS_SHOWN = 14;
 
 // A rejected event stops being a problem once the till has sent it again, corrected.
 const OPEN_PROBLEMS = `intake_problems p WHERE restaurant_id = $restaurantId
@@ -46,9 +46,11 @@ export async function doubtsToday(restaurant) {
 export async function connectionReport(restaurant) {
   const [problems, closings, doubts] = await Promise.all([
     restaurant.select(
-      `SELECT kind, event_id, event_type, field, message, times, at FROM ${OPEN_PROBLEMS} ORDER BY at DESC, event_id`,
+      `SELECT kind, event_id, event_type, field, message, times, at FROM ${OPEN_PROBLEMS} AND at >= $since
+       ORDER BY at DESC, event_id`,
+      { since: new Date(restaurant.now - DAYS_SHOWN * DAY_MS) },
     ),
-    readClosings(restaurant, CLOSINGS_SHOWN),
+    readClosings(restaurant, DAYS_SHOWN),
     doubtsToday(restaurant),
   ]);
   return {

@@ -18,7 +18,9 @@ const ENTRIES = {
         SELECT * FROM alerts WHERE (ref_id, restaurant_id) = (b.id, b.restaurant_id) OFFSET 0) of_bill
       WHERE type = 'bill_deleted' ORDER BY occurred_at DESC, event_id DESC LIMIT 1) deletion
     WHERE status = 'deleted' AND merged_into_id IS NULL`,
-  removedDishes: `SELECT restaurant_id, date, occurred_at, event_id, amount, details->>'dishName', staff_name, waiter_name, ref_id, a.id
+  removedDishes: `SELECT restaurant_id, date, occurred_at, event_id,
+      CASE WHEN details->'isInDeletedTotal' = 'true' THEN 0 ELSE amount END,
+      details->>'dishName', staff_name, waiter_name, ref_id, a.id
     FROM alerts a ${billOf('a', 'ref_id')} WHERE type = 'dish_removed'`,
   discounts: `SELECT restaurant_id, date, listed_at, id, abs(discount_total), number, NULL, waiter_name, id, NULL
     FROM bills WHERE status = 'paid' AND discount_total <> 0`,

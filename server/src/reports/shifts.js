@@ -21,20 +21,20 @@ export async function wasOffTheClock(restaurant, staffName, at) {
   return isCovered === false;
 }
 
-// The bills that each person's name is on, paid during their shift.
+// The bills that each person's name is on, paid during their shift. Where two shifts overlap, the later has the bill.
 async function salesByShift(restaurant, shifts) {
   if (shifts.length === 0) return new Map();
+  const since = Math.min(...shifts.map(({ startAt }) => startAt));
   const rows = await restaurant.select(
     `WITH paid AS MATERIALIZED (
-       SELECT lower(waiter_name) AS name, closed_at, total FROM bills
-       WHERE restaurant_id = $restaurantId AND status = 'paid' AND date >= $since)
-     SELECT s.id, sum(total) AS sales, count(*)::integer AS paid_bills
-     FROM shifts s JOIN paid ON name = lower(staff_name) AND closed_at BETWEEN start_at AND coalesce(end_at, 'infinity')
-     WHERE restaurant_id = $restaurantId AND id = ANY($ids) GROUP BY s.id`,
-    {
-      ids: shifts.map(({ id }) => id),
-      since: restaurant.calendar.dayOf(Math.min(...shifts.map(({ startAt }) => startAt))),
-    },
+       SELECT id AS bill_id, lower(waiter_name) AS name, closed_at, total FROM bills
+       WHERE restaurant_id = $restaurantId AND status = 'paid' AND date >= $sinceDate)
+     SELECT id, sum(total) AS sales, count(*)::integer AS paid_bills FROM (
+       SELECT DISTINCT ON (bill_id) id, total
+       FROM shifts JOIN paid ON name = lower(staff_name) AND closed_at BETWEEN start_at AND coalesce(end_at, 'infinity')
+       WHERE restaurant_id = $restaurantId AND start_at >= $since ORDER BY bill_id, start_at DESC, id DESC) credited
+     GROUP BY id`,
+    { since: new Date(since), sinceDate: restaurant.calendar.dayOf(since) },
   );
   return new Map(rows.map((row) => [row.id, row]));
 }

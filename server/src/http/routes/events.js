@@ -7,8 +7,8 @@ import { readEvent } from '../../intake/readEvent.js';
 
 async function takeEvents({ intake }, { till, readBody }) {
   // Logged like any rejected event, so that the owner learns of it. A till repeats a broken-off request by itself.
-  async function refuse(error) {
-    if (error.code !== 'cut_off') await intake.submit(till, [{ id: null, type: null, error }]);
+  async function refuse(error, event) {
+    if (error.code !== 'cut_off') await intake.submit(till, [{ ...readEvent(event), error }]);
     throw error;
   }
 
@@ -18,7 +18,11 @@ async function takeEvents({ intake }, { till, readBody }) {
     if (result.error) throw result.error;
     return result;
   }
-  if (sent.length > MAX_BATCH) return refuse(tooLarge(`Send at most ${MAX_BATCH} events in one request.`));
+  if (sent.length > MAX_BATCH) {
+    // Logged under its last event, so that the problem is over once the till has sent it all in parts.
+    const last = sent.findLast((event) => event?.data);
+    return refuse(tooLarge(`Send at most ${MAX_BATCH} events in one request.`), last);
+  }
   return { results: await intake.submit(till, await inSlices(sent, readEvent)) };
 }
 

@@ -1,9 +1,10 @@
 import { searchKey } from '@tillsight/core/text';
 import { deleteFrom, insertInto, upsertInto } from '../../db/bulkWriter.js';
 import { billAlerts } from '../../ledger/alert.js';
-import { billSteps, cashTaken, finalBill, tablesLeft } from '../../ledger/bill.js';
+import { billSteps, finalBill, tablesLeft } from '../../ledger/bill.js';
 import { costOfBill, takesProductCost } from '../../ledger/cost.js';
 import { billContribution } from '../../ledger/day.js';
+import { cashTaken } from '../../ledger/payment.js';
 import { inSlices } from '../inSlices.js';
 import { loadCosts } from './costs.js';
 import { withEvents } from './records.js';
