@@ -1,10 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
 
-const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+export const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 export const APP_ROOT = path.resolve(import.meta.dirname, '..');
 
@@ -20,9 +21,12 @@ export async function runExpo(projectRoot, words, { env, stdio = 'inherit', sign
   return code;
 }
 
+// Left to itself, Metro uses one core of two.
+const WORKERS = String(Math.min(availableParallelism(), 8));
+
 /** Runs `expo export`, with no network. */
 export async function exportApp(projectRoot, words, { env, ...spawning } = {}) {
-  const code = await runExpo(projectRoot, ['export', ...words], {
+  const code = await runExpo(projectRoot, ['export', '--max-workers', WORKERS, ...words], {
     ...spawning,
     env: { ...env, EXPO_OFFLINE: '1' },
   });

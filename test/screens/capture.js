@@ -1,5 +1,5 @@
 // npm run screens -- [pattern]: saves screenshots/<screen>.<size>.<theme>.png for each name that matches.
-import { launchChromium, SIZES } from '../support/browser.js';
+import { DEVICES, launchChromium } from '../support/browser.js';
 import { startServer } from '../support/server.js';
 import { planTour, visit } from './tour.js';
 
@@ -8,7 +8,7 @@ const [server, browser] = [await startServer(), await launchChromium()];
 try {
   const shots = (await planTour(server))
     .flatMap((stop) =>
-      Object.keys(SIZES).flatMap((size) =>
+      Object.keys(DEVICES).flatMap((size) =>
         ['light', 'dark'].map((theme) => ({ stop, size, theme, file: `${stop.name}.${size}.${theme}` })),
       ),
     )
@@ -21,7 +21,7 @@ try {
         browser,
         server,
         stop,
-        { viewport: SIZES[size], colorScheme: theme, permissions: ['notifications'] },
+        { ...DEVICES[size], colorScheme: theme, permissions: ['notifications'] },
         async (page, complaints) => {
           await page.screenshot({ path: `screenshots/${file}.png` });
           console.log(file, ...complaints);

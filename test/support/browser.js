@@ -8,6 +8,13 @@ export const SIZES = {
   phone: { width: 390, height: 844 },
 };
 
+/** Each size, and the largest and smallest again with text at 200%. */
+export const DEVICES = {
+  ...Object.fromEntries(Object.entries(SIZES).map(([name, viewport]) => [name, { viewport }])),
+  'landscape-large-text': { viewport: SIZES.landscape, textScale: 2 },
+  'phone-large-text': { viewport: SIZES.phone, textScale: 2 },
+};
+
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function launchChromium() {
@@ -19,8 +26,8 @@ export function launchChromium() {
   return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
 }
 
-/** A fresh device, far from the restaurants' zones. With an `owner` it starts signed in. */
-export async function openDevice(browser, { url }, { owner, ...options } = {}) {
+/** A fresh device, far from the restaurants' zones. With an `owner` it starts signed in. `textScale` is its font size setting. */
+export async function openDevice(browser, { url }, { owner, textScale, ...options } = {}) {
   const session = owner && { state: { token: owner.token, ownerId: owner.ownerId }, version: 1 };
   const context = await browser.newContext({
     baseURL: `${url}/app/`,
@@ -35,5 +42,10 @@ export async function openDevice(browser, { url }, { owner, ...options } = {}) {
     ...options,
   });
   context.setDefaultTimeout(20_000);
-  return context.newPage();
+  const page = await context.newPage();
+  if (textScale) {
+    const devTools = await context.newCDPSession(page);
+    await devTools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+  }
+  return page;
 }

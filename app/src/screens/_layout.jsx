@@ -9,7 +9,7 @@ import { useTheme } from '../utils/theme';
 import { OwnerLayout } from './(auth)/_layout';
 import { navigationRef } from './(auth)/navigation';
 import { GuestLayout } from './(guest)/_layout';
-import { GUEST_LINKING, OWNER_LINKING } from './linking';
+import { useLinking } from './linking';
 
 const documentTitle = {
   formatter: (options) => (options?.title ? `${options.title} · Tillsight` : 'Tillsight'),
@@ -36,7 +36,7 @@ export function RootLayout({ pushChannel }) {
       <NavigationContainer
         key={token}
         ref={navigationRef}
-        linking={token ? OWNER_LINKING : GUEST_LINKING}
+        linking={useLinking(Boolean(token))}
         theme={{ ...base, colors: { ...base.colors, background: page } }}
         documentTitle={documentTitle}
       >

@@ -1,4 +1,5 @@
-import { Platform } from 'react-native';
+import { useEffect, useMemo, useState } from 'react';
+import { Linking, Platform } from 'react-native';
 import { useSession } from '../sync/session';
 import { APP_PATH } from '../utils/serviceWorker';
 
@@ -9,13 +10,13 @@ const linking = (initialRouteName, screens) => ({
   config: { path: isBrowser ? APP_PATH.slice(1) : undefined, initialRouteName, screens },
 });
 
-export const GUEST_LINKING = linking('SignIn', {
+const GUEST_LINKING = linking('SignIn', {
   SignIn: 'sign-in',
   CreateAccount: 'create-account',
   SignInCode: 'sign-in-code',
 });
 
-export const OWNER_LINKING = linking('Restaurants', {
+const OWNER_LINKING = linking('Restaurants', {
   Restaurants: 'restaurants',
   LinkRestaurant: 'link',
   Account: 'account',
@@ -41,10 +42,25 @@ export const OWNER_LINKING = linking('Restaurants', {
   },
 });
 
-// Someone who follows a link while signed out gets there once they have signed in.
-let wantedAddress = isBrowser && location.href;
+let openedAddress = isBrowser && location.href;
 useSession.subscribe(({ token }) => {
-  if (!token || !wantedAddress) return;
-  history.replaceState(history.state, '', wantedAddress);
-  wantedAddress = null;
+  if (!token || !openedAddress) return;
+  history.replaceState(history.state, '', openedAddress);
+  openedAddress = null;
 });
+
+/** The addresses of the screens. Someone who follows a link while signed out gets there once they have signed in. */
+export function useLinking(isSignedIn) {
+  const [followedLink, setFollowedLink] = useState(null);
+  useEffect(() => {
+    if (isSignedIn) return;
+    setFollowedLink(null);
+    const subscription = Linking.addEventListener('url', ({ url }) => setFollowedLink(url));
+    return () => subscription.remove();
+  }, [isSignedIn]);
+  const ownerLinking = useMemo(
+    () => ({ ...OWNER_LINKING, ...(followedLink && { getInitialURL: () => followedLink }) }),
+    [followedLink],
+  );
+  return isSignedIn ? ownerLinking : GUEST_LINKING;
+}

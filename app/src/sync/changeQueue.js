@@ -1,10 +1,11 @@
 // Read marks and notes. They show at once, survive a restart, and are sent in order, one at a time.
 import { alertTitle } from '@tillsight/core/alertWording';
 import { useShallow } from 'zustand/react/shallow';
-import { editCached, queryClient, refresh, restaurantIdOf } from './cache';
+import { editCached, queryClient, restaurantIdOf } from './cache';
 import { call } from './client';
 import { layOver } from './layOver';
 import { persistedStore } from './persistedStore';
+import { refresh } from './refresh';
 import { useOwnerId, useSession } from './session';
 import { cached, INBOX, restaurantPath } from './sources';
 

@@ -3,7 +3,7 @@ import { POLL_INTERVAL_MS } from '@tillsight/core/limits';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { io } from 'socket.io-client';
-import { refresh } from './cache';
+import { refresh } from './refresh';
 import { sendWaitingChanges } from './changeQueue';
 import { useConnection } from './connection';
 import { serverUrl } from './preferences';

@@ -1,9 +1,9 @@
-export { AlertRow } from './AlertRow';
 export { BarChart } from './BarChart';
 export { Choices } from './Choices';
 export { Columns, Grid } from './Columns';
 export { ConfirmDialog, Dialog, DialogButtons } from './Dialog';
 export { DateStepper } from './DateStepper';
+export { DetailPane } from './DetailPane';
 export { EndlessList, PagedRows } from './EndlessList';
 export { Facts } from './Facts';
 export { CodeField, Form, FormDialog, FormField, NewPasswordField, PasswordField } from './Form';
@@ -21,4 +21,5 @@ export { StateMessage } from './StateMessage';
 export { StatusStrip } from './StatusStrip';
 export { SearchField, TextField } from './TextField';
 export { Timeline } from './Timeline';
+export { TopLayer, TopLayerContent } from './TopLayer';
 export { TrendPill } from './TrendPill';

@@ -1,51 +1,17 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
-import { system } from '../../notifications/system';
-import { useAnnouncer } from '../../notifications/useAnnouncer';
-import { forgetRestaurants } from '../../sync/cache';
-import { usePreferences } from '../../sync/preferences';
-import { useInbox } from '../../sync/useLive';
+import { TopLayer, TopLayerContent } from '../../components/molecules';
 import { RestaurantLayout } from './(restaurant)/_layout';
 import { AccountScreen } from './Account';
 import { LinkRestaurantScreen } from './LinkRestaurant';
-import { openAlert } from './navigation';
 import { RestaurantsScreen } from './Restaurants';
+import { Background } from './shell/Background';
 import { Banners } from './shell/Banners';
 import { DroppedChangeDialog } from './shell/DroppedChangeDialog';
 
 const Stack = createNativeStackNavigator();
 
-function useScreenAwake() {
-  const keepAwake = usePreferences((preferences) => preferences.keepAwake);
-  useEffect(() => {
-    if (!keepAwake) return;
-    // A browser may refuse, as on low battery, and lets go whenever the page is hidden.
-    const hold = () => activateKeepAwakeAsync().catch(() => {});
-    hold();
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && hold());
-    return () => {
-      subscription.remove();
-      deactivateKeepAwake().catch(() => {});
-    };
-  }, [keepAwake]);
-}
-
-// What runs behind every screen. It draws nothing, so that its updates redraw nothing.
-function Background({ pushChannel }) {
-  const restaurants = useInbox();
-  useAnnouncer(pushChannel);
-  useScreenAwake();
-  useEffect(() => system.onTap(openAlert), []);
-  useEffect(
-    () => restaurants && forgetRestaurants((id) => !restaurants.some((known) => known.id === id)),
-    [restaurants],
-  );
-}
-
 export const OwnerLayout = ({ pushChannel }) => (
-  <>
+  <TopLayerContent value={<Banners />}>
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Restaurants" component={RestaurantsScreen} options={{ title: 'Restaurants' }} />
       <Stack.Screen
@@ -61,7 +27,7 @@ export const OwnerLayout = ({ pushChannel }) => (
       />
     </Stack.Navigator>
     <Background pushChannel={pushChannel} />
-    <Banners />
+    <TopLayer />
     <DroppedChangeDialog />
-  </>
+  </TopLayerContent>
 );

@@ -1,4 +1,5 @@
 import { Text } from 'react-native';
+import { scaledText } from '../../../utils/textScale';
 import { FONT, useTheme } from '../../../utils/theme';
 import { styles, TONES } from './styles';
 
@@ -25,7 +26,10 @@ export function AppText({
       dir="ltr"
       numberOfLines={lines}
       {...(isHeading && { role: 'heading', 'aria-level': 2 })}
-      style={[styles.base, styles[variant], numeric && styles.numeric, fill && styles.fill, own, style]}
+      style={scaledText(
+        [styles.base, styles[variant], numeric && styles.numeric, fill && styles.fill, own, style],
+        props,
+      )}
       {...props}
     />
   );

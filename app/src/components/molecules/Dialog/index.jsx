@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useAction } from '../../../utils/useAction';
 import { AppText, Button, Card, IconButton, Row } from '../../atoms';
 import { Notice } from '../Notice';
+import { TopLayer } from '../TopLayer';
 import { useStyles } from './styles';
 
 /** Open for as long as it is rendered. One that `holdsTyping` doesn't close at a stray tap outside it. */
@@ -32,6 +33,7 @@ export function Dialog({ title, onClose, holdsTyping, top, children }) {
           </ScrollView>
         </Card>
       </KeyboardAvoidingView>
+      <TopLayer />
     </Modal>
   );
 }

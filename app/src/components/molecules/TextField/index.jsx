@@ -1,13 +1,25 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
+import { scaledText } from '../../../utils/textScale';
 import { useTheme } from '../../../utils/theme';
 import { AppText, Column, Icon, IconButton, Row } from '../../atoms';
 import { useFieldStyles } from './styles';
 
-/** A control with its label above and its error, or else its hint, below. */
-export const Labelled = ({ label, error, hint, children }) => (
+/** A control with its label and `counter` above, and its error, or else its hint, below. */
+export const Labelled = ({ label, counter, error, hint, children }) => (
   <Column gap={6}>
-    {Boolean(label) && <AppText variant="label">{label}</AppText>}
+    {Boolean(label) && (
+      <Row gap="sm">
+        <AppText fill variant="label">
+          {label}
+        </AppText>
+        {counter && (
+          <AppText numeric variant="caption">
+            {counter}
+          </AppText>
+        )}
+      </Row>
+    )}
     {children}
     {Boolean(error || hint) && (
       <AppText variant="caption" {...(error && { tone: 'danger', role: 'alert' })}>
@@ -17,12 +29,12 @@ export const Labelled = ({ label, error, hint, children }) => (
   </Column>
 );
 
-export function TextField({ label, icon, suffix, error, hint, isSecret, onBlur, ...input }) {
+export function TextField({ label, counter, icon, suffix, error, hint, isSecret, onBlur, ...input }) {
   const [theme, styles] = [useTheme(), useFieldStyles()];
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   return (
-    <Labelled label={label} error={error} hint={hint}>
+    <Labelled label={label} counter={counter} error={error} hint={hint}>
       <Row
         style={[
           styles.box,
@@ -38,7 +50,7 @@ export function TextField({ label, icon, suffix, error, hint, isSecret, onBlur, 
           autoCorrect={false}
           secureTextEntry={isSecret && !isRevealed}
           placeholderTextColor={theme.muted}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={scaledText([styles.input, input.multiline && styles.multiline])}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);

@@ -24,7 +24,8 @@ import { TablesScreen } from './Tables';
 import { tablesSource } from './Tables/api';
 
 /**
- * A restaurant's screens. One with an `icon` is on the rail, and with `onPhone` in a phone's tabs too.
+ * A restaurant's screens. One with an `icon` is on the rail, and with `onPhone` in a phone's tabs too. Any other
+ * is `under` one of those. One that `isRecord` is a list's detail, as a phone shows it.
  * `source` is read ahead, for offline use. `isDated` adds the date stepper. `detail` is the param of an open record.
  */
 export const SCREENS = {
@@ -54,12 +55,12 @@ export const SCREENS = {
     detail: 'alertId',
   },
   Settings: { component: SettingsScreen, source: settingsSource, icon: 'settings', onPhone: true },
-  Revenue: { component: RevenueScreen, source: revenueSource },
-  Profit: { component: ProfitScreen, source: profitSource },
-  Cash: { component: CashScreen, source: cashSource, isDated: true },
-  LossWatch: { component: LossWatchScreen, source: lossWatchSource, title: 'Loss watch' },
-  Connection: { component: ConnectionScreen, source: connectionSource },
-  Bill: { component: BillsScreen },
-  Product: { component: StockScreen },
-  Alert: { component: AlertsScreen },
+  Revenue: { component: RevenueScreen, source: revenueSource, under: 'Dashboard' },
+  Profit: { component: ProfitScreen, source: profitSource, under: 'Dashboard' },
+  Cash: { component: CashScreen, source: cashSource, under: 'Dashboard', isDated: true },
+  LossWatch: { component: LossWatchScreen, source: lossWatchSource, under: 'Alerts', title: 'Loss watch' },
+  Connection: { component: ConnectionScreen, source: connectionSource, under: 'Settings' },
+  Bill: { component: BillsScreen, under: 'Bills', isRecord: true },
+  Product: { component: StockScreen, under: 'Stock', isRecord: true },
+  Alert: { component: AlertsScreen, under: 'Alerts', isRecord: true },
 };

@@ -1,4 +1,4 @@
-import { refresh } from '../../../sync/cache';
+import { refresh } from '../../../sync/refresh';
 import { call } from '../../../sync/client';
 import { restaurantPath, store } from '../../../sync/sources';
 

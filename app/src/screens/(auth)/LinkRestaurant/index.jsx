@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { AppText, Button } from '../../../components/atoms';
-import { Form, SplitView, StateMessage } from '../../../components/molecules';
+import { DetailPane, Form, SplitView, StateMessage } from '../../../components/molecules';
 import { RESTAURANTS } from '../../../sync/sources';
 import { useLive } from '../../../sync/useLive';
 import { useApiForm } from '../../../utils/useApiForm';
@@ -55,7 +55,11 @@ export function LinkRestaurantScreen({ route, navigation }) {
   );
   return (
     <Frame header={<RestaurantsHeader title="Link restaurant" onBack={navigation.goBack} />}>
-      <SplitView isDetailOpen list={<RestaurantCards columns={1} empty={firstOne} />} detail={detail} />
+      <SplitView
+        isDetailOpen
+        list={<RestaurantCards columns={1} empty={firstOne} />}
+        detail={<DetailPane>{detail}</DetailPane>}
+      />
     </Frame>
   );
 }

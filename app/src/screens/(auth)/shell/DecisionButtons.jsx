@@ -1,6 +1,6 @@
 import { AppText, Button, Column, Row } from '../../../components/atoms';
 import { Notice } from '../../../components/molecules';
-import { refresh } from '../../../sync/cache';
+import { refresh } from '../../../sync/refresh';
 import { call } from '../../../sync/client';
 import { useIsOffline, useNow } from '../../../sync/connection';
 import { restaurantPath } from '../../../sync/sources';

@@ -1,7 +1,14 @@
 import { alertTitle } from '@tillsight/core/alertWording';
 import { useEffect, useEffectEvent } from 'react';
 import { AppText, Button, Column, Figure, IconTile, Pill, Row } from '../../../../components/atoms';
-import { Facts, Loadable, Notice, SkeletonRows, Timeline } from '../../../../components/molecules';
+import {
+  DetailPane,
+  Facts,
+  Loadable,
+  Notice,
+  SkeletonRows,
+  Timeline,
+} from '../../../../components/molecules';
 import { dismissBanner } from '../../../../notifications/announcer';
 import { markRead, noteOpened } from '../../../../sync/changeQueue';
 import { useLive } from '../../../../sync/useLive';
@@ -12,12 +19,27 @@ import { useRestaurant } from '../context';
 import { withUnit } from '../Stock/level';
 import { alertSource } from './api';
 import { RecordLink, WaiterLink } from './links';
-import { NoteEditor } from './NoteEditor';
+import { DeleteNoteButton, NoteField, NoteStatus, useNote } from './note';
 import { FLAGS, WHY_MUTED } from './wording';
+
+const Actions = ({ alert, note }) => (
+  <Row wrap justify="flex-end" style={{ columnGap: 12, rowGap: 4 }}>
+    <NoteStatus alert={alert} note={note} />
+    <Row wrap gap="md" justify="flex-end" style={{ flexShrink: 1 }}>
+      <DeleteNoteButton note={note} />
+      {alert.read ? (
+        <Button kind="soft" label="Mark unread" onPress={() => markRead(alert, false)} />
+      ) : (
+        <Button icon="checkmark" label="Mark read" onPress={() => markRead(alert)} />
+      )}
+    </Row>
+  </Row>
+);
 
 function Detail({ alert, wasChosen }) {
   const { money, time, today } = useRestaurant();
   const { icon, tone } = ALERT_KINDS[alert.type];
+  const note = useNote(alert);
 
   // An alert that the owner chose to open needs no banner, and no mail.
   const noteSeen = useEffectEvent(() => {
@@ -33,7 +55,7 @@ function Detail({ alert, wasChosen }) {
     'Reason given': alert.reason,
   };
   return (
-    <>
+    <DetailPane footer={<Actions alert={alert} note={note} />}>
       <Row wrap gap="sm">
         <Row gap="md" style={{ flexGrow: 1, flexShrink: 1 }}>
           <IconTile name={icon} tone={tone} />
@@ -56,14 +78,8 @@ function Detail({ alert, wasChosen }) {
         <RecordLink alert={alert} />
         {Boolean(alert.bill?.waiterName) && <WaiterLink alert={alert} />}
       </Column>
-      <NoteEditor alert={alert}>
-        {alert.read ? (
-          <Button kind="soft" label="Mark unread" onPress={() => markRead(alert, false)} />
-        ) : (
-          <Button icon="checkmark" label="Mark read" onPress={() => markRead(alert)} />
-        )}
-      </NoteEditor>
-    </>
+      <NoteField note={note} />
+    </DetailPane>
   );
 }
 
@@ -71,9 +87,10 @@ function Detail({ alert, wasChosen }) {
 export function AlertDetail({ alertId, listed, wasChosen }) {
   const { data, error, refetch } = useLive(alertSource(useRestaurant().id, alertId));
   const alert = listed ? { ...data, ...listed, flags: data?.flags ?? listed.flags } : data;
+  if (alert) return <Detail alert={alert} wasChosen={wasChosen} />;
   return (
-    <Loadable query={{ data: alert, error, refetch }} skeleton={<SkeletonRows count={4} />}>
-      {() => <Detail alert={alert} wasChosen={wasChosen} />}
-    </Loadable>
+    <DetailPane>
+      <Loadable query={{ error, refetch }} skeleton={<SkeletonRows count={4} />} />
+    </DetailPane>
   );
 }

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText, Icon, Row } from '../../../../components/atoms';
-import { AlertRow } from '../../../../components/molecules';
 import { markRead } from '../../../../sync/changeQueue';
-import { useRestaurant } from '../context';
+import { useOpen } from '../context';
+import { AlertRow } from './AlertRow';
 import { useStyles } from './styles';
 
 const ReadAction = () => (
@@ -18,8 +18,8 @@ const ReadAction = () => (
 const renderAction = () => <ReadAction />;
 
 /** An alert that a swipe marks as read. So do a screen reader's action, and the button in its detail. */
-export function SwipeRow({ alert, isSelected, onPress }) {
-  const [styles, { money, time }] = [useStyles(), useRestaurant()];
+export function SwipeRow({ alert, isSelected }) {
+  const [styles, open] = [useStyles(), useOpen()];
   const row = useRef();
   // A drag ends with a press too.
   const isDragging = useRef(false);
@@ -48,11 +48,9 @@ export function SwipeRow({ alert, isSelected, onPress }) {
       <AlertRow
         isCard
         alert={alert}
-        money={money}
-        time={time}
         isSelected={isSelected}
         accessibility={accessibility}
-        onPress={() => !isDragging.current && onPress()}
+        onPress={() => !isDragging.current && open.alert(alert.id)}
       />
     </Swipeable>
   );

@@ -59,7 +59,7 @@ export function AlertsScreen() {
         {dayLabel(row.id, restaurant.today)}
       </AppText>
     ) : (
-      <SwipeRow alert={row} isSelected={row.id === shownId} onPress={() => open.alert(row.id)} />
+      <SwipeRow alert={row} isSelected={row.id === shownId} />
     );
   const list = (
     <>

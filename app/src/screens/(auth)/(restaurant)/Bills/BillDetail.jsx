@@ -1,10 +1,11 @@
 import { negated } from '@tillsight/core/money';
 import { AppText, Column, Pill, Row } from '../../../../components/atoms';
-import { AlertRow, Facts, Loadable, Notice, SkeletonRows, Timeline } from '../../../../components/molecules';
+import { Facts, Loadable, Notice, SkeletonRows, Timeline } from '../../../../components/molecules';
 import { useIsOffline } from '../../../../sync/connection';
 import { cached } from '../../../../sync/sources';
 import { useLive } from '../../../../sync/useLive';
 import { BILL_STATUSES, billName, PAYMENT_METHODS } from '../../../../utils/kinds';
+import { AlertRow } from '../Alerts/AlertRow';
 import { useOpen, useRestaurant } from '../context';
 import { billSource, billsSource } from './api';
 import { Lines } from './Lines';
@@ -15,15 +16,15 @@ export const statusOf = ({ status, mergedInto }) =>
 export const mergedNote = ({ mergedInto }) =>
   mergedInto && `Merged into ${mergedInto.number ? `bill ${mergedInto.number}` : 'another bill'}`;
 
-function Totals({ bill }) {
+function Totals({ bill: { payments = [], refunds = [], ...bill } }) {
   const { money, time } = useRestaurant();
   const rows = [
     ['Tax included', bill.tax],
     ['Tip on top', bill.tip],
-    ...(bill.payments.length > 1
-      ? bill.payments.map(({ method, amount }) => [`Paid: ${PAYMENT_METHODS[method]}`, amount])
+    ...(payments.length > 1
+      ? payments.map(({ method, amount }) => [`Paid: ${PAYMENT_METHODS[method]}`, amount])
       : []),
-    ...bill.refunds.map(({ amount, occurredAt, voided }) => [
+    ...refunds.map(({ amount, occurredAt, voided }) => [
       `Refunded at ${time(occurredAt)}${voided ? ' (not counted)' : ''}`,
       negated(amount),
     ]),
@@ -90,30 +91,20 @@ export function BillDetail({ billId }) {
               Payment: paymentOf(bill),
             }}
           />
-          {listed ? (
+          {bill.lines && <Lines lines={bill.lines} />}
+          <Totals bill={bill} />
+          {bill.history ? (
+            <Timeline title="History" history={bill.history} money={money} time={time} />
+          ) : (
             <Notice
               tone="muted"
               icon="cloud-offline-outline"
               text="Its dishes and history load when you are back online."
             />
-          ) : (
-            <>
-              <Lines lines={bill.lines} />
-              <Totals bill={bill} />
-              <Timeline title="History" history={bill.history} money={money} time={time} />
-              {bill.alerts.map((alert) => (
-                <AlertRow
-                  key={alert.id}
-                  isCard
-                  isInset
-                  alert={alert}
-                  money={money}
-                  time={time}
-                  onPress={() => open.alert(alert.id)}
-                />
-              ))}
-            </>
           )}
+          {bill.alerts?.map((alert) => (
+            <AlertRow key={alert.id} isCard isInset alert={alert} />
+          ))}
         </>
       )}
     </Loadable>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText, Pill } from '../../../../components/atoms';
 import {
   Choices,
+  DetailPane,
   EndlessList,
   RowCard,
   SearchField,
@@ -105,7 +106,13 @@ export function BillsScreen() {
   return (
     <SplitView
       list={list}
-      detail={shownId && <BillDetail key={shownId} billId={shownId} />}
+      detail={
+        shownId && (
+          <DetailPane key={shownId}>
+            <BillDetail billId={shownId} />
+          </DetailPane>
+        )
+      }
       prompt={{ title: 'Bill detail', text: 'Choose a bill to see its dishes, payment and history.' }}
       isDetailOpen={Boolean(billId)}
     />

@@ -1,12 +1,12 @@
 import { AppText, Card, Icon, Pill, Row, Touchable } from '../../../../components/atoms';
-import { AlertRow, StateMessage } from '../../../../components/molecules';
+import { StateMessage } from '../../../../components/molecules';
 import { useUnreadCount } from '../../../../sync/useLive';
+import { AlertRow } from '../Alerts/AlertRow';
 import { NO_ALERTS } from '../Alerts/wording';
 import { useOpen, useRestaurant } from '../context';
 
 export function LatestAlerts({ alerts }) {
-  const { id, money, time } = useRestaurant();
-  const [open, unread] = [useOpen(), useUnreadCount(id)];
+  const [open, unread] = [useOpen(), useUnreadCount(useRestaurant().id)];
   return (
     <Card grow gap={0} style={{ paddingVertical: 6 }}>
       <Touchable onPress={() => open.screen('Alerts')}>
@@ -19,13 +19,7 @@ export function LatestAlerts({ alerts }) {
         </Row>
       </Touchable>
       {alerts.map((alert) => (
-        <AlertRow
-          key={alert.id}
-          alert={alert}
-          money={money}
-          time={time}
-          onPress={() => open.alert(alert.id)}
-        />
+        <AlertRow key={alert.id} alert={alert} />
       ))}
       {alerts.length === 0 && <StateMessage {...NO_ALERTS} />}
     </Card>

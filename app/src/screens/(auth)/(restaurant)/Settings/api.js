@@ -1,6 +1,6 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useState } from 'react';
-import { refresh } from '../../../../sync/cache';
+import { refresh } from '../../../../sync/refresh';
 import { call } from '../../../../sync/client';
 import { restaurantPath, store } from '../../../../sync/sources';
 

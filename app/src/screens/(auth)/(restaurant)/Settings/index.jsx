@@ -18,7 +18,8 @@ import { EditRestaurantRow } from '../Connection/EditRestaurant';
 import { useRestaurant } from '../context';
 import { AlertTypes, QuietHours } from './AlertSettings';
 import { deleteRestaurant, settingsSource, useSavedSettings } from './api';
-import { DeviceReach, MailReach } from './Reach';
+import { DeviceReach } from './DeviceReach';
+import { MailReach } from './MailReach';
 
 function RestaurantAndAccount() {
   const [restaurant, navigation] = [useRestaurant(), useNavigation()];

@@ -1,16 +1,15 @@
 import { counted, dotted } from '@tillsight/core/text';
 import { AppText, Column, Figure, Pill, Row, SegmentBar } from '../../../../components/atoms';
-import { AlertRow, Facts, Loadable, PagedRows, SkeletonRows } from '../../../../components/molecules';
+import { Facts, Loadable, PagedRows, SkeletonRows } from '../../../../components/molecules';
 import { useLive, useLiveList } from '../../../../sync/useLive';
+import { AlertRow } from '../Alerts/AlertRow';
 import { alertsSource } from '../Alerts/api';
-import { useOpen, useRestaurant } from '../context';
+import { useRestaurant } from '../context';
 import { productSource } from './api';
 import { levelOf, levelParts, withUnit } from './level';
 
 function WriteOffs({ product: { id, unit, writeOffs } }) {
   const restaurant = useRestaurant();
-  const { money, time } = restaurant;
-  const open = useOpen();
   const { count, qty, amount, unpriced } = writeOffs;
   return (
     <Column gap="sm">
@@ -31,7 +30,7 @@ function WriteOffs({ product: { id, unit, writeOffs } }) {
         </Column>
         {count > unpriced && (
           <AppText numeric variant="heading">
-            {money(amount)}
+            {restaurant.money(amount)}
           </AppText>
         )}
       </Row>
@@ -39,15 +38,7 @@ function WriteOffs({ product: { id, unit, writeOffs } }) {
         query={useLiveList(alertsSource(restaurant, { productId: id }))}
         empty="None of this has been written off."
       >
-        {(alert) => (
-          <AlertRow
-            key={alert.id}
-            alert={alert}
-            money={money}
-            time={time}
-            onPress={() => open.alert(alert.id)}
-          />
-        )}
+        {(alert) => <AlertRow key={alert.id} alert={alert} />}
       </PagedRows>
     </Column>
   );

@@ -1,7 +1,14 @@
 import { counted, searchKey } from '@tillsight/core/text';
 import { useState } from 'react';
 import { AppText, Pill } from '../../../../components/atoms';
-import { EndlessList, RowCard, SearchField, SplitView, StateMessage } from '../../../../components/molecules';
+import {
+  DetailPane,
+  EndlessList,
+  RowCard,
+  SearchField,
+  SplitView,
+  StateMessage,
+} from '../../../../components/molecules';
 import { useLiveList } from '../../../../sync/useLive';
 import { NOT_SENT } from '../../../../utils/kinds';
 import { useTheme } from '../../../../utils/theme';
@@ -72,7 +79,13 @@ export function StockScreen() {
   return (
     <SplitView
       list={list}
-      detail={shownId && <ProductDetail key={shownId} productId={shownId} />}
+      detail={
+        shownId && (
+          <DetailPane key={shownId}>
+            <ProductDetail productId={shownId} />
+          </DetailPane>
+        )
+      }
       prompt={{ title: 'Product detail', text: 'Choose a product to see its level and write-offs.' }}
       isDetailOpen={Boolean(productId)}
     />

@@ -1,22 +1,14 @@
-import { counted } from '@tillsight/core/text';
-import { Button, Column } from '../../../../components/atoms';
-import {
-  DateStepper,
-  Header,
-  HeaderButton,
-  HeaderPill,
-  OptionDialog,
-  StatusStrip,
-} from '../../../../components/molecules';
+import { Column } from '../../../../components/atoms';
+import { DateStepper, Header, HeaderPill, StatusStrip } from '../../../../components/molecules';
 import { useIsOffline } from '../../../../sync/connection';
-import { totalUnread, useInbox, useLive } from '../../../../sync/useLive';
+import { useLive } from '../../../../sync/useLive';
 import { useLayout } from '../../../../utils/layout';
 import { useDialog } from '../../../../utils/useDialog';
 import { restaurantSource } from '../../LinkRestaurant/api';
-import { openRestaurant } from '../../navigation';
 import { Frame } from '../../shell/Frame';
 import { useRestaurant } from '../context';
 import { paramsOf } from '../params';
+import { Bell, Switcher } from './switching';
 import { isTab } from './TabBar';
 
 const PILLS = {
@@ -24,52 +16,6 @@ const PILLS = {
   stale: { label: 'Delayed', icon: 'time-outline', iconTone: 'warning' },
   waiting: { label: 'Waiting', icon: 'hourglass-outline', iconTone: 'primary' },
 };
-
-const optionOf = ({ id, name, unreadAlerts }) => ({
-  value: id,
-  label: name,
-  icon: 'storefront-outline',
-  detail: unreadAlerts ? counted(unreadAlerts, 'unread alert') : undefined,
-});
-
-/** Counts every restaurant's unread alerts, and asks which to open only when several have some. */
-function Bell() {
-  const { id } = useRestaurant();
-  const withUnread = (useInbox() ?? []).filter(({ unreadAlerts }) => unreadAlerts > 0);
-  const openAlerts = (restaurantId = id) => openRestaurant(restaurantId, 'Alerts', {});
-  const [dialog, choose] = useDialog(OptionDialog, {
-    title: 'Unread alerts',
-    options: withUnread.map(optionOf),
-    onChange: openAlerts,
-  });
-  const count = totalUnread(withUnread);
-  return (
-    <>
-      <HeaderButton
-        icon="notifications-outline"
-        label={`${counted(count, 'unread alert')} in all`}
-        count={count}
-        onPress={withUnread.length > 1 ? choose : () => openAlerts(withUnread[0]?.id)}
-      />
-      {dialog}
-    </>
-  );
-}
-
-function Switcher({ screen, onHome, onClose }) {
-  const options = (useInbox() ?? []).map(optionOf);
-  return (
-    <OptionDialog
-      title="Switch restaurant"
-      options={options}
-      value={useRestaurant().id}
-      onChange={(id) => openRestaurant(id, screen)}
-      onClose={onClose}
-    >
-      <Button kind="soft" label="All restaurants" onPress={onHome} />
-    </OptionDialog>
-  );
-}
 
 const selectLink = ({ status, lastEventAt }) => ({
   status,
@@ -106,7 +52,7 @@ export function RestaurantFrame({ state, descriptors, children }) {
 
   const header = (
     <Header
-      title={options.title}
+      title={options.isRecord && !isPhone ? options.under : options.title}
       subtitle={name}
       onBack={isTab(options, isPhone) ? closeDetail : goBack}
       onHome={goHome}

@@ -11,11 +11,13 @@ export const isTab = ({ icon, onPhone }, isPhone) => Boolean(isPhone ? onPhone :
 export function TabBar({ state, descriptors, navigation, insets }) {
   const [styles, { isPhone }] = [useStyles(), useLayout()];
   const unread = useUnreadCount(useRestaurant().id);
+  const current = state.routes[state.index];
+  const currentTab = descriptors[current.key].options.under ?? current.name;
 
-  const tabs = state.routes.map(({ key, name }, index) => {
+  const tabs = state.routes.map(({ key, name }) => {
     const { options } = descriptors[key];
     if (!isTab(options, isPhone)) return null;
-    const isCurrent = index === state.index;
+    const isCurrent = name === currentTab;
     const count = name === 'Alerts' ? unread : 0;
     const tone = isCurrent ? 'primary' : 'muted';
     return (

@@ -1,14 +1,16 @@
 import { alertSummary, alertTitle } from '@tillsight/core/alertWording';
 import { dotted } from '@tillsight/core/text';
 import { View } from 'react-native';
-import { useTheme } from '../../../utils/theme';
-import { ALERT_KINDS } from '../../../utils/kinds';
-import { ListRow, RowCard } from '../ListRow';
+import { ListRow, RowCard } from '../../../../components/molecules';
+import { ALERT_KINDS } from '../../../../utils/kinds';
+import { useTheme } from '../../../../utils/theme';
+import { useOpen, useRestaurant } from '../context';
 
 const dot = { width: 9, height: 9, borderRadius: 5 };
 
-export function AlertRow({ alert, money, time, isCard, ...props }) {
-  const { primary } = useTheme();
+/** An alert wherever it is listed. A press opens it. */
+export function AlertRow({ alert, isCard, ...props }) {
+  const [{ primary }, { money, time }, open] = [useTheme(), useRestaurant(), useOpen()];
   const { icon, tone } = ALERT_KINDS[alert.type];
   const Shape = isCard ? RowCard : ListRow;
   return (
@@ -25,6 +27,7 @@ export function AlertRow({ alert, money, time, isCard, ...props }) {
       )}
       value={money(alert.amount)}
       caption={time(alert.occurredAt)}
+      onPress={() => open.alert(alert.id)}
       {...props}
     >
       {alert.read ? (
