@@ -86,8 +86,8 @@ export function editCached(predicate, edit) {
 /** Drops what is kept of restaurants that no longer exist. */
 export function forgetRestaurants(isGone) {
   editCached(
-    ({ queryKey: [, path] }) => path === '/restaurants',
-    ({ items }) => ({ items: items.filter(({ id }) => !isGone(id)) }),
+    (query) => !restaurantIdOf(query) && Boolean(query.state.data?.items),
+    ({ items }) => ({ items: items.filter(({ id, restaurantId = id }) => !isGone(restaurantId)) }),
   );
   queryClient.removeQueries({
     type: 'inactive',

@@ -9,6 +9,7 @@ const PAGE_SIZE = 30;
 export const INBOX = { path: '/inbox' };
 export const ACCOUNT = { path: '/account' };
 export const SERVER = { path: '/server' };
+export const LATEST_ALERTS = { path: '/latest-alerts' };
 export const RESTAURANTS = { path: '/restaurants', paging: 'whole' };
 
 export const restaurantPath = (restaurantId, ...parts) =>

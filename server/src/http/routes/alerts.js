@@ -8,6 +8,7 @@ import {
 import { z } from 'zod';
 import { decide } from '../../alerts/decisions.js';
 import { readAlert } from '../../alerts/detail.js';
+import { listLatestAlerts } from '../../alerts/latest.js';
 import { alertPage, listAlerts, listNewAlerts } from '../../alerts/list.js';
 import { changeAlert, markAllRead } from '../../alerts/marks.js';
 import { changeSettings, readSettings } from '../../alerts/settings.js';
@@ -18,6 +19,11 @@ const flag = z.boolean('Send true or false.').optional();
 const alertSeq = z.int32('Give an alert’s seq, a whole number.').min(0);
 
 export const alertRoutes = [
+  {
+    route: 'GET /latest-alerts',
+    summary: 'The newest alerts of all the owner’s restaurants',
+    handle: (context, { session }) => listLatestAlerts(context, session.ownerId),
+  },
   {
     route: 'GET /restaurants/:restaurantId/alerts',
     summary: 'Alerts, newest first',

@@ -9,7 +9,7 @@ export function Card({ gap = 'md', isSelected, isInset, grow, style, ...props })
   return (
     <Touchable
       aria-current={isSelected || undefined}
-      style={[isInset ? styles.inset : styles.card, shape, style, isSelected && styles.selected]}
+      style={[isInset ? styles.inset : styles.card, shape, isSelected && styles.selected, style]}
       {...props}
     />
   );

@@ -3,9 +3,11 @@ import { RADIUS, themedStyles, TOUCH_SIZE } from '../../../utils/theme';
 export const useStyles = themedStyles((theme) => ({
   chip: {
     minHeight: TOUCH_SIZE,
+    minWidth: 60,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 14,
     borderRadius: RADIUS.round,
@@ -13,6 +15,6 @@ export const useStyles = themedStyles((theme) => ({
     borderColor: theme.borderStrong,
     backgroundColor: theme.card,
   },
-  narrow: { minWidth: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 9 },
+  narrow: { paddingHorizontal: 10 },
   active: { borderColor: theme.primary, backgroundColor: theme.primary },
 }));

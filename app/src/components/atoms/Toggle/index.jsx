@@ -7,7 +7,7 @@ import { useStyles } from './styles';
 export function Toggle({ label, value, onChange, disabled }) {
   const [theme, styles] = [useTheme(), useStyles()];
   if (Platform.OS !== 'web') {
-    const trackColor = { true: theme.primary, false: theme.muted };
+    const trackColor = { true: theme.primary, false: theme.isDark ? theme.borderStrong : theme.muted };
     return (
       <Switch
         aria-label={label}
@@ -29,7 +29,7 @@ export function Toggle({ label, value, onChange, disabled }) {
       style={styles.target}
     >
       <View style={[styles.track, value && styles.trackOn]}>
-        <View style={styles.thumb} />
+        <View style={[styles.thumb, value && styles.thumbOn]} />
       </View>
     </Touchable>
   );

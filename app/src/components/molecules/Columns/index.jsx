@@ -2,18 +2,29 @@ import { Children } from 'react';
 import { useLayout } from '../../../utils/layout';
 import { Column, Row } from '../../atoms';
 
-/** Two columns on a tablet and one on a phone. On a wide screen the left is `leftShare` times the right. */
-export function Columns({ left, right, leftShare = 1.2, grow = true }) {
+/**
+ * Two columns on a tablet and one on a phone, or also on an upright tablet if they `needRoom`. On a wide screen the
+ * left is `leftShare` times the right and starts with `lead`, which otherwise spans both.
+ */
+export function Columns({ lead, left, right, leftShare = 1.2, needRoom }) {
   const { isPhone, isWide, gap } = useLayout();
+  const isSideBySide = needRoom ? isWide : !isPhone;
   return (
-    <Column gap={gap} style={{ flexGrow: Number(grow), flexDirection: isPhone ? 'column' : 'row' }}>
-      <Column gap={gap} fill={!isPhone && (isWide ? leftShare : 1)}>
-        {left}
+    <>
+      {!isWide && lead}
+      <Column
+        gap={gap}
+        style={{ flexGrow: Number(isWide || !lead), flexDirection: isSideBySide ? 'row' : 'column' }}
+      >
+        <Column gap={gap} fill={isSideBySide && (isWide ? leftShare : 1)}>
+          {isWide && lead}
+          {left}
+        </Column>
+        <Column gap={gap} fill={isSideBySide}>
+          {right}
+        </Column>
       </Column>
-      <Column gap={gap} fill={!isPhone}>
-        {right}
-      </Column>
-    </Column>
+    </>
   );
 }
 

@@ -8,12 +8,12 @@ import { StateMessage } from '../StateMessage';
 const SHORTEST_LIST = 400;
 
 /** A list beside its `detail` (a DetailPane), or beside `prompt` while there is none. A phone shows one of the two. */
-export function SplitView({ list, detail, prompt, isDetailOpen }) {
+export function SplitView({ list, listShare = 1, detail, prompt, isDetailOpen }) {
   const { isPhone, isWide, fontScale, gutter, gap } = useLayout();
   return (
     <Row fill gap={gap} align="stretch" style={{ padding: gutter, paddingBottom: 0 }}>
       {!(isPhone && isDetailOpen) && (
-        <Column fill>
+        <Column fill={listShare}>
           <ScrollView
             bounces={false}
             keyboardShouldPersistTaps="handled"
@@ -23,7 +23,7 @@ export function SplitView({ list, detail, prompt, isDetailOpen }) {
           </ScrollView>
         </Column>
       )}
-      {(!isPhone || isDetailOpen) && (
+      {(isPhone ? isDetailOpen : Boolean(detail || prompt)) && (
         <Column fill={isWide ? 1.235 : 1.1} style={{ paddingBottom: gutter }}>
           {detail || (
             <DetailPane>

@@ -1,18 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { formatMoney } from '@tillsight/core/money';
 import { useEffect, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { Button, Column } from '../../../components/atoms';
 import { Header, Loadable, Page, StateMessage } from '../../../components/molecules';
 import { forgetRestaurants } from '../../../sync/cache';
-import { ACCOUNT, cached, RESTAURANTS, SERVER, warm } from '../../../sync/sources';
+import { ACCOUNT, cached, LATEST_ALERTS, RESTAURANTS, SERVER, warm } from '../../../sync/sources';
 import { useLive } from '../../../sync/useLive';
 import { useLayout } from '../../../utils/layout';
-import { timeLabel } from '../../../utils/time';
 import { restaurantSource } from '../LinkRestaurant/api';
 import { Frame } from '../shell/Frame';
-import { RestaurantContext } from './context';
+import { RestaurantContext, withFormats } from './context';
 import { SCREENS } from './screens';
 import { RestaurantFrame } from './shell/RestaurantFrame';
 import { TabBar } from './shell/TabBar';
@@ -27,7 +25,8 @@ function useWarmScreens({ id, today }) {
     let isOpen = true;
     const sources = Object.values(SCREENS).flatMap(({ source }) => source?.({ id, today }) ?? []);
     const timer = setTimeout(async () => {
-      for (const source of [...sources, RESTAURANTS, ACCOUNT, SERVER]) if (isOpen) await warm(source);
+      for (const source of [...sources, RESTAURANTS, LATEST_ALERTS, ACCOUNT, SERVER])
+        if (isOpen) await warm(source);
     }, WARM_AFTER_MS);
     return () => {
       isOpen = false;
@@ -48,14 +47,7 @@ function HiddenWhenLeft({ children }) {
 
 function RestaurantTabs({ details }) {
   const { isPhone } = useLayout();
-  const restaurant = useMemo(
-    () => ({
-      ...details,
-      money: (amount) => formatMoney(amount, details.currency),
-      time: (instant) => timeLabel(instant, details.today),
-    }),
-    [details],
-  );
+  const restaurant = useMemo(() => withFormats(details), [details]);
   useWarmScreens(restaurant);
   return (
     <RestaurantContext value={restaurant}>

@@ -1,11 +1,20 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { formatMoney } from '@tillsight/core/money';
 import { createContext, useContext, useState } from 'react';
 import { useLayout } from '../../../utils/layout';
+import { timeLabel } from '../../../utils/time';
 import { paramsOf } from './params';
 
 export const RestaurantContext = createContext(null);
 
-/** The open restaurant, with `money(amount)` and `time(instant)` in its currency and zone. */
+/** A restaurant with `money(amount)` and `time(instant)` in its currency and zone. */
+export const withFormats = (restaurant) => ({
+  ...restaurant,
+  money: (amount) => formatMoney(amount, restaurant.currency),
+  time: (instant) => timeLabel(instant, restaurant.today),
+});
+
+/** The open restaurant, with those formats. */
 export const useRestaurant = () => useContext(RestaurantContext);
 
 /** A screen's params, which are also its address, and a way to change some. */

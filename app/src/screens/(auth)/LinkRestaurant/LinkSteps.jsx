@@ -13,7 +13,7 @@ const STEPS = [
   ['Watch it here', 'This screen changes to Connected by itself.'],
 ];
 
-const steps = STEPS.map(([title, text], index) => (
+export const nextSteps = STEPS.map(([title, text], index) => (
   <Row key={title} gap="md">
     <IconTile>
       <AppText variant="strong" tone="primary" allowFontScaling={false}>
@@ -46,7 +46,7 @@ export const LinkSteps = ({ restaurantId, code, onCode }) => (
         )}
         <ServerAddress />
         {status === 'waiting' ? (
-          steps
+          nextSteps
         ) : (
           <>
             <PermissionOffer />

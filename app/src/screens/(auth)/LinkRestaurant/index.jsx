@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { AppText, Button } from '../../../components/atoms';
+import { AppText, Button, Card } from '../../../components/atoms';
 import { DetailPane, Form, SplitView, StateMessage } from '../../../components/molecules';
 import { RESTAURANTS } from '../../../sync/sources';
 import { useLive } from '../../../sync/useLive';
@@ -8,7 +8,7 @@ import { RestaurantCards, RestaurantsHeader } from '../Restaurants/parts';
 import { Frame } from '../shell/Frame';
 import { createRestaurant } from './api';
 import { DETAIL_FIELDS, DetailFields, likelyDetails, WithChoices } from './details';
-import { LinkSteps } from './LinkSteps';
+import { LinkSteps, nextSteps } from './LinkSteps';
 
 function NewRestaurantForm({ choices, onLinked }) {
   const latest = useLive(RESTAURANTS).data?.items.at(-1);
@@ -25,7 +25,6 @@ function NewRestaurantForm({ choices, onLinked }) {
       <AppText isHeading variant="title">
         About the restaurant
       </AppText>
-      <AppText tone="muted">Next you get a code for your staff to enter in the management system.</AppText>
       <DetailFields form={form} choices={choices} />
     </Form>
   );
@@ -51,7 +50,13 @@ export function LinkRestaurantScreen({ route, navigation }) {
   const detail = restaurantId ? (
     <LinkSteps restaurantId={restaurantId} code={code} onCode={setCode} />
   ) : (
-    <WithChoices>{(choices) => <NewRestaurantForm choices={choices} onLinked={showSteps} />}</WithChoices>
+    <>
+      <WithChoices>{(choices) => <NewRestaurantForm choices={choices} onLinked={showSteps} />}</WithChoices>
+      <Card isInset gap="lg" style={{ marginTop: 'auto' }}>
+        <AppText variant="label">Once you have the code</AppText>
+        {nextSteps}
+      </Card>
+    </>
   );
   return (
     <Frame header={<RestaurantsHeader title="Link restaurant" onBack={navigation.goBack} />}>

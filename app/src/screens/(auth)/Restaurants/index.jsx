@@ -1,11 +1,17 @@
-import { Button, Column } from '../../../components/atoms';
-import { StateMessage } from '../../../components/molecules';
+import { Button } from '../../../components/atoms';
+import { SplitView, StateMessage } from '../../../components/molecules';
+import { RESTAURANTS } from '../../../sync/sources';
+import { useLive } from '../../../sync/useLive';
 import { useLayout } from '../../../utils/layout';
 import { Frame } from '../shell/Frame';
+import { AlertsEverywhere } from './AlertsEverywhere';
 import { RestaurantCards, RestaurantsHeader } from './parts';
 
+const CARDS_IN_ONE_COLUMN = 4;
+
 export function RestaurantsScreen({ navigation }) {
-  const { isPhone, isWide, gutter } = useLayout();
+  const restaurants = useLive(RESTAURANTS).data?.items ?? [];
+  const columns = useLayout().isWide && restaurants.length > CARDS_IN_ONE_COLUMN ? 2 : 1;
   const link = () => navigation.navigate('LinkRestaurant');
   const empty = (
     <StateMessage
@@ -18,9 +24,11 @@ export function RestaurantsScreen({ navigation }) {
   );
   return (
     <Frame header={<RestaurantsHeader title="Restaurants" onLink={link} />}>
-      <Column fill style={{ padding: gutter, paddingBottom: 0 }}>
-        <RestaurantCards columns={1 + !isPhone + isWide} empty={empty} />
-      </Column>
+      <SplitView
+        listShare={columns}
+        list={<RestaurantCards columns={columns} empty={empty} />}
+        detail={restaurants.length > 0 && <AlertsEverywhere restaurants={restaurants} />}
+      />
     </Frame>
   );
 }

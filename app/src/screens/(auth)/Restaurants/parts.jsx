@@ -38,13 +38,12 @@ export function RestaurantsHeader({ onLink, ...header }) {
 
 export function RestaurantCards({ columns, empty }) {
   const { gap } = useLayout();
-  const query = useLive(RESTAURANTS);
   return (
     <Column fill gap={gap}>
       <NewPasswordOffer />
       <EndlessList
-        query={query}
-        columns={Math.min(columns, Math.max(2, query.data?.items.length ?? 0))}
+        query={useLive(RESTAURANTS)}
+        columns={columns}
         gap={gap}
         renderRow={(restaurant) => <RestaurantCard restaurant={restaurant} />}
         empty={empty}

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Card, Logo } from '../../../components/atoms';
 import { FormField } from '../../../components/molecules';
@@ -9,6 +9,8 @@ import { styles } from './styles';
 
 // On a phone the white text spans the hero, and could not be read on the sky blue.
 const WITHOUT_SKY = { colors: BRAND_GRADIENT.colors.slice(0, 2), locations: [0, 1] };
+
+const HERO_AND_SHEET_HEIGHT = 680;
 
 export const EmailField = (props) => (
   <FormField
@@ -24,7 +26,7 @@ export const EmailField = (props) => (
 /** The hero, with the sheet that overlaps it. */
 export function Sheet({ title, children }) {
   const { top, bottom } = useSafeAreaInsets();
-  const { isPhone } = useLayout();
+  const [{ isPhone }, { height }] = [useLayout(), useWindowDimensions()];
   return (
     <ScrollView
       role="main"
@@ -34,7 +36,10 @@ export function Sheet({ title, children }) {
       <LinearGradient
         {...BRAND_GRADIENT}
         {...(isPhone ? WITHOUT_SKY : { locations: [0, 0.62, 1] })}
-        style={[styles.hero, { paddingTop: top + (isPhone ? 40 : 66) }]}
+        style={[
+          styles.hero,
+          { paddingTop: top + Math.max(40, (height - HERO_AND_SHEET_HEIGHT) * (isPhone ? 0.25 : 0.45)) },
+        ]}
       >
         {!isPhone &&
           [styles.largeDisc, styles.smallDisc].map((disc, index) => (

@@ -8,8 +8,8 @@ import { useOpen, useRestaurant } from '../context';
 
 const dot = { width: 9, height: 9, borderRadius: 5 };
 
-/** An alert wherever it is listed. A press opens it. */
-export function AlertRow({ alert, isCard, ...props }) {
+/** An alert wherever it is listed. A press opens it. `place` names its restaurant among others'. */
+export function AlertRow({ alert, place, isCard, ...props }) {
   const [{ primary }, { money, time }, open] = [useTheme(), useRestaurant(), useOpen()];
   const { icon, tone } = ALERT_KINDS[alert.type];
   const Shape = isCard ? RowCard : ListRow;
@@ -22,6 +22,7 @@ export function AlertRow({ alert, isCard, ...props }) {
       subtitle={dotted(
         alert.decision === 'pending' && 'Needs your answer',
         alert.isWaiting && 'Waiting to send',
+        place,
         alertSummary(alert),
         alert.note && 'with your note',
       )}

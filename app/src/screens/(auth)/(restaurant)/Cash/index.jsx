@@ -54,7 +54,7 @@ function Day({
   );
   return (
     <>
-      <Grid minWidth={200}>
+      <Grid minWidth={Math.max(150, 12 * money(cash).length)}>
         <Total
           title="Cash in register now"
           value={money(cash)}
@@ -70,7 +70,7 @@ function Day({
           onPress={() => open.screen('Revenue', { date })}
         />
       </Grid>
-      <Panel title="Counts" caption={dayLabel(date, today)}>
+      <Panel grow title="Counts" caption={dayLabel(date, today)}>
         {counts.map((count) => (
           <Count key={count.id} count={count} />
         ))}

@@ -89,7 +89,7 @@ export function Problems({ problems }) {
         <ListRow
           leading={<Icon name="checkmark-circle" tone="good" />}
           weight="regular"
-          title="None. Nothing was rejected, and no id was reused."
+          title="None in the last two weeks."
         />
       )}
     </Panel>

@@ -17,24 +17,20 @@ export function Board({ revenue, money, floor, house, alerts, longestAmount = 0 
   );
   const { isWide } = useLayout();
   return (
-    <>
-      {!isWide && revenue}
-      <Columns
-        grow={isWide}
-        left={
-          <>
-            {isWide && revenue}
-            {moneyTiles}
-            {!isWide && liveTiles}
-          </>
-        }
-        right={
-          <>
-            {isWide && liveTiles}
-            {alerts}
-          </>
-        }
-      />
-    </>
+    <Columns
+      lead={revenue}
+      left={
+        <>
+          {moneyTiles}
+          {!isWide && liveTiles}
+        </>
+      }
+      right={
+        <>
+          {isWide && liveTiles}
+          {alerts}
+        </>
+      }
+    />
   );
 }

@@ -40,7 +40,7 @@ export function Staff({ watch }) {
                   range={watch}
                   waiter={name}
                   weight="medium"
-                  subtitle={rateLine(rate)}
+                  subtitle={rateLine(rate).replace('; ', ';\n')}
                   value={percent(rate.count, rate.bills)}
                   valueTone={rate.worthALook ? 'warning' : undefined}
                   caption={`team ${percent(rate.restCount, rate.restBills)}`}

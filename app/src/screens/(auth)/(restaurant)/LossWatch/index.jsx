@@ -64,7 +64,9 @@ export function LossWatchScreen() {
         onChange={(value) => setParams({ days: value })}
       />
       <Loadable query={useLive(lossWatchSource(useRestaurant(), days))}>
-        {(watch) => <Columns leftShare={1} left={<Totals watch={watch} />} right={<Staff watch={watch} />} />}
+        {(watch) => (
+          <Columns needRoom leftShare={1} left={<Totals watch={watch} />} right={<Staff watch={watch} />} />
+        )}
       </Loadable>
     </Page>
   );

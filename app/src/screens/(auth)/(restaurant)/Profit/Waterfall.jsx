@@ -2,14 +2,14 @@ import { amountText, negated, sum } from '@tillsight/core/money';
 import { scaleLinear } from 'd3-scale';
 import { View } from 'react-native';
 import { AppText, Column, Row } from '../../../../components/atoms';
-import { useLayout } from '../../../../utils/layout';
 import { useTheme } from '../../../../utils/theme';
 import { useRestaurant } from '../context';
 
+const bar = { flexGrow: 1, minHeight: 20, maxHeight: 64, borderRadius: 8 };
+
 /** From revenue to profit. Each bar starts where the one above it ends. */
 export function Waterfall({ report }) {
-  const [theme, { money }, { isPhone }] = [useTheme(), useRestaurant(), useLayout()];
-  const bar = { height: report.days || isPhone ? 20 : 52, borderRadius: 8 };
+  const [theme, { money }] = [useTheme(), useRestaurant()];
   const changes = [
     ['Revenue', report.revenue, 'primary'],
     ['Cost of goods', negated(report.costOfGoods), 'borderStrong'],
@@ -37,7 +37,7 @@ export function Waterfall({ report }) {
   return steps.map(({ label, amount, tone, ends }) => {
     const [start, end] = [percent(Math.min(...ends)), percent(Math.max(...ends))];
     return (
-      <Column key={label} gap="xs">
+      <Column key={label} gap="xs" style={!report.days && { flexGrow: 1 }}>
         <Row gap="sm">
           <AppText fill weight="medium">
             {label}

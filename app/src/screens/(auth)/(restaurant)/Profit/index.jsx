@@ -4,6 +4,7 @@ import { counted } from '@tillsight/core/text';
 import { Card } from '../../../../components/atoms';
 import { Columns, ListRow, Notice, Panel } from '../../../../components/molecules';
 import { NOT_SENT } from '../../../../utils/kinds';
+import { useLayout } from '../../../../utils/layout';
 import { useOpen, useRestaurant } from '../context';
 import { LossRow } from '../LossWatch/LossRow';
 import { DayChart, Headline } from '../reports/parts';
@@ -15,7 +16,7 @@ function Overview({ report }) {
   const share = percentOf(report.profit, report.revenue);
   const missing = missingCostsNote(report);
   return (
-    <Card gap="lg">
+    <Card grow gap="lg">
       <Headline
         name="profit"
         title="Profit"
@@ -32,44 +33,62 @@ function Overview({ report }) {
   );
 }
 
-function Breakdown({ report }) {
+function Expenses({ report }) {
   const { money, sent } = useRestaurant();
+  return (
+    <Panel grow title="Expenses">
+      {report.expenseCategories.map(({ name, amount, count }) => (
+        <ListRow
+          key={name}
+          weight="medium"
+          title={name ?? 'No category'}
+          subtitle={counted(count, 'entry', 'entries')}
+          value={money(amount)}
+        />
+      ))}
+      {!sent.expenses && (
+        <ListRow weight="medium" title="Wages, rent and the like" subtitle={NOT_SENT} value={money(null)} />
+      )}
+      <ListRow weight="medium" title="Tax" subtitle="Contained in the revenue" value={money(report.tax)} />
+      <ListRow weight="bold" title="All expenses" value={money(report.expenses)} />
+    </Panel>
+  );
+}
+
+function BesideProfit({ report }) {
   const open = useOpen();
   return (
-    <>
-      <Panel title="Expenses">
-        {report.expenseCategories.map(({ name, amount, count }) => (
-          <ListRow
-            key={name}
-            weight="medium"
-            title={name ?? 'No category'}
-            subtitle={counted(count, 'entry', 'entries')}
-            value={money(amount)}
-          />
-        ))}
-        {!sent.expenses && (
-          <ListRow weight="medium" title="Wages, rent and the like" subtitle={NOT_SENT} value={money(null)} />
-        )}
-        <ListRow weight="medium" title="Tax" subtitle="Contained in the revenue" value={money(report.tax)} />
-        <ListRow weight="bold" title="All expenses" value={money(report.expenses)} />
-      </Panel>
-      <Panel grow title="Beside the profit" caption="These are not taken off again.">
-        {['discounts', 'deletions', 'writeOffs'].map((measure) => (
-          <LossRow key={measure} measure={measure} total={report[measure]} range={report} />
-        ))}
-        <ListRow
-          icon="eye-outline"
-          title="Loss watch"
-          subtitle="Where money leaks, and on whose bills"
-          onPress={() => open.screen('LossWatch')}
-        />
-      </Panel>
-    </>
+    <Panel grow title="Beside the profit" caption="These are not taken off again.">
+      {['discounts', 'deletions', 'writeOffs'].map((measure) => (
+        <LossRow key={measure} measure={measure} total={report[measure]} range={report} />
+      ))}
+      <ListRow
+        icon="eye-outline"
+        title="Loss watch"
+        subtitle="Where money leaks, and on whose bills"
+        onPress={() => open.screen('LossWatch')}
+      />
+    </Panel>
+  );
+}
+
+function Profit({ report }) {
+  const { isWide } = useLayout();
+  const expenses = <Expenses report={report} />;
+  return (
+    <Columns
+      lead={<Overview report={report} />}
+      left={!isWide && expenses}
+      right={
+        <>
+          {isWide && expenses}
+          <BesideProfit report={report} />
+        </>
+      }
+    />
   );
 }
 
 export const ProfitScreen = () => (
-  <PeriodReport source={profitSource}>
-    {(report) => <Columns left={<Overview report={report} />} right={<Breakdown report={report} />} />}
-  </PeriodReport>
+  <PeriodReport source={profitSource}>{(report) => <Profit report={report} />}</PeriodReport>
 );

@@ -3,6 +3,7 @@ import { counted } from '@tillsight/core/text';
 import { Button, Card } from '../../../../components/atoms';
 import { Columns, Facts, Panel, ShareList } from '../../../../components/molecules';
 import { PAYMENT_METHODS } from '../../../../utils/kinds';
+import { useLayout } from '../../../../utils/layout';
 import { useDialog } from '../../../../utils/useDialog';
 import { useOpen, useRestaurant } from '../context';
 import { EntriesDialog } from '../LossWatch/EntriesDialog';
@@ -55,25 +56,27 @@ function Revenue({ report }) {
     rows
       .map(({ name, amount, count }) => ({ label: labelOf(name), detail: counted(count, 'bill'), amount }))
       .concat(refunds);
+  const { isWide } = useLayout();
+  const methods = (
+    <Shares title="Payment methods" rows={billRows(report.paymentMethods, (name) => PAYMENT_METHODS[name])} />
+  );
   return (
     <Columns
+      lead={<Overview report={report} />}
       left={
         <>
-          <Overview report={report} />
+          {!isWide && methods}
           <Shares
             grow
-            title="Payment methods"
-            rows={billRows(report.paymentMethods, (name) => PAYMENT_METHODS[name])}
+            title="Sales by waiter"
+            rows={billRows(report.waiters, (name) => name ?? 'No waiter named')}
           />
           {refundsDialog}
         </>
       }
       right={
         <>
-          <Shares
-            title="Sales by waiter"
-            rows={billRows(report.waiters, (name) => name ?? 'No waiter named')}
-          />
+          {isWide && methods}
           <Shares
             grow
             title="Top dishes"

@@ -22,7 +22,12 @@ function ProductRow({ product, ...props }) {
   const { name, quantity, unit, minLevel, low } = product;
   const level = levelOf(product);
   const theme = useTheme();
-  const highlight = { borderColor: theme[level.tone], backgroundColor: theme[`${level.tone}Fill`] };
+  const highlight = {
+    backgroundColor: theme[`${level.tone}Fill`],
+    ...(props.isSelected
+      ? { boxShadow: `inset 0 0 0 1px ${theme.primary}` }
+      : { borderColor: theme[level.tone] }),
+  };
   return (
     <RowCard
       testID="product-row"
