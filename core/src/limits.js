@@ -5,6 +5,7 @@ export const MAX_RESTAURANTS = 500;
 export const MAX_PAGE_SIZE = 200;
 export const MAX_DAY_START_HOUR = 12;
 export const LINK_CODE_LENGTH = 10;
+export const SIGN_IN_CODE_MINUTES = 10;
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;

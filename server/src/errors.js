@@ -24,7 +24,7 @@ export const badLinkCode = () =>
   new ApiError(
     401,
     'bad_link_code',
-    'The link code is missing, wrong or replaced. Ask the owner for a new one.',
+    'The link code is missing, wrong or replaced. Send it as “Authorization: Bearer CODE”, or ask the owner for a new one.',
   );
 
 export const forbidden = (field, message) => new ApiError(403, 'forbidden', message, { field });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { signUp } from '../support/api.js';
+import { newRestaurant, signUp } from '../support/api.js';
 import { assertHas } from '../support/checks.js';
 import { serverForSuite } from '../support/suite.js';
 
@@ -76,4 +76,19 @@ test('a note holds 500 characters, and can be deleted', async () => {
   assertHas(await save('🍋'.repeat(500)), { body: { note: '🍋'.repeat(500), read: false } });
   assertHas(await save('x'.repeat(501)), { status: 400, body: { error: { field: 'note' } } });
   assertHas(await save(null), { body: { note: null } });
+});
+
+test('the latest alerts span the owner’s restaurants and zones, newest first, and no one else’s', async () => {
+  const berlin = await newRestaurant(server);
+  const tokyo = await berlin.owner.link({ timeZone: 'Asia/Tokyo' });
+  const removal = (restaurant, minute) =>
+    restaurant.send('dish_removed', { billId: 'b', dishName: minute }, `2026-06-12T16:${minute}Z`);
+  for (let minute = 10; minute < 30; minute += 1) await removal(minute % 3 ? berlin : tokyo, minute);
+  await removal(await newRestaurant(server), 30);
+  const { items } = (await berlin.owner.call('GET /latest-alerts')).body;
+  assert.deepEqual(
+    items.map(({ dishName }) => Number(dishName)),
+    Array.from({ length: 15 }, (_, index) => 29 - index),
+  );
+  assertHas(items[2], { restaurantId: tokyo.id, occurredAt: '2026-06-13T01:27:00+09:00' });
 });

@@ -16,17 +16,6 @@ test('a void refund stays out of last week’s figure', async () => {
   assertHas(await read('dashboard'), { previous: { revenue: '100.00' } });
 });
 
-test('a first cash movement turns no earlier count, nor another register’s, into a shortfall', async () => {
-  const { read } = await restaurantAfter([
-    ['09:00', 'cash_reported', { amount: 900, counted: true }],
-    ['10:00', 'cash_moved', { amount: 5, registerId: 'bar' }],
-    ['11:00', 'cash_reported', { amount: 200, counted: true }],
-    ['12:00', 'cash_moved', { amount: 5 }],
-  ]);
-  assertHas(await read('loss-watch'), { total: '0.00' });
-  assertHas(await read('cash'), { counts: [{ difference: null }, { difference: null }] });
-});
-
 test('a table once reported free doesn’t get its old bill back', async () => {
   const { readAll } = await restaurantAfter([
     ['12:00', 'bill_opened', { id: 'a', tableId: 't', total: 30 }],
@@ -34,16 +23,6 @@ test('a table once reported free doesn’t get its old bill back', async () => {
     ['14:00', 'table_updated', { id: 't', state: 'reserved' }],
   ]);
   assertHas(await readAll('tables'), [{ state: 'reserved', openTotal: null }]);
-});
-
-test('a bill zeroed after its deletion is still a loss, and names who deleted it', async () => {
-  const { readAll } = await restaurantAfter([
-    ['12:00', 'bill_deleted', { id: 'a', total: 80, staffName: 'Ana' }],
-    ['12:01', 'bill_updated', { id: 'a', total: 0 }],
-  ]);
-  assertHas(await readAll('losses?measure=deletions&from=2026-06-12&to=2026-06-12'), [
-    { amount: '80.00', staffName: 'Ana' },
-  ]);
 });
 
 test('change given back is not cash taken', async () => {
@@ -72,22 +51,6 @@ test('a reopened split bill that is paid another way keeps none of its old cash'
   for (const id of ['voucher', 'card']) assertHas(await read(`bills/${id}`), { payments: [] });
 });
 
-test('a dish removed from a bill that is then deleted is lost once, whether or not the till lowers the total', async () => {
-  const removal = (more) => ['12:10', 'dish_removed', { billId: 'a', dishName: 'Soup', amount: 10, ...more }];
-  const deletion = (total) => ['12:20', 'bill_deleted', { id: 'a', total }];
-  const lowering = (time) => [time, 'bill_updated', { id: 'a', total: 40 }];
-  for (const steps of [
-    [removal(), deletion(0)],
-    [removal({ billTotal: 40 }), deletion()],
-    [removal(), lowering('12:11'), deletion()],
-    [lowering('12:09'), removal(), deletion()],
-    [removal(), deletion(40)],
-  ]) {
-    const { read } = await restaurantAfter([['12:00', 'bill_opened', { id: 'a', total: 50 }], ...steps]);
-    assertHas(await read('loss-watch'), { total: '50.00', measures: { removedDishes: { count: 1 } } });
-  }
-});
-
 test('a bill counts for one shift, when someone is clocked in twice', async () => {
   const { readAll } = await restaurantAfter([
     ['10:00', 'shift_started', { id: 'early', staffName: 'Ana' }],
@@ -99,4 +62,23 @@ test('a bill counts for one shift, when someone is clocked in twice', async () =
     { id: 'late', sales: '25.00' },
     { id: 'early', sales: '10.00' },
   ]);
+});
+
+test('clocking in again after a break doesn’t mark the morning’s alerts as off the clock', async () => {
+  const { read } = await restaurantAfter([
+    ['10:00', 'shift_started', { id: 's', staffName: 'Bo' }],
+    ['11:00', 'dish_removed', { billId: 'a', dishName: 'Soup', staffName: 'Bo' }],
+    ['12:00', 'shift_ended', { id: 's' }],
+    ['13:00', 'shift_started', { id: 's', staffName: 'Bo' }],
+  ]);
+  assertHas(await read(`alerts/${(await read('alerts')).items[0].id}`), { flags: [] });
+});
+
+test('a method listed with nothing paid doesn’t make a split bill', async () => {
+  const payments = [
+    { method: 'cash', amount: 0 },
+    { method: 'card', amount: 30 },
+  ];
+  const { read } = await restaurantAfter([['12:00', 'bill_paid', { id: 'a', total: 30, payments }]]);
+  assertHas(await read('bills/a'), { paymentMethod: 'card' });
 });

@@ -7,7 +7,7 @@ import { newRestaurant } from '../support/api.js';
 import { appSuite } from '../support/appSuite.js';
 import { assertHas, eventually } from '../support/checks.js';
 
-const { server, openAt } = await appSuite();
+const { server, open, openAt } = await appSuite();
 
 const deletion = (restaurant, number) => restaurant.event('bill_deleted', { id: number, number, total: 10 });
 const unreadIs = (app, count) => app.sees(new RegExp(`^Unread ${count}$`));
@@ -97,15 +97,17 @@ test('a note saves itself, and can be edited and deleted', async (t) => {
   await app.sees('Open bill 9');
 });
 
-test('the till asks, the owner approves from the banner, and the bill’s total changes', async (t) => {
+test('the till asks, the owner approves from the banner over a dialog, and the bill’s total changes', async (t) => {
   const restaurant = await newRestaurant(server);
   const app = await openAt(t, restaurant, 'bills');
   const asking = askForDiscount({ till: restaurant.till, trade: createTrade(), clock: server.clock });
   await app.figureIs('bill-total', '€83.00');
   await app.sees('Bill 2001 stands at €83.00', app.part('banner'));
   await app.sees(/\d:\d\d left/, app.part('banner'));
+  await app.press('Switch restaurant');
   await app.press('Approve');
   assert.equal(await asking, 'approved');
+  await app.press('Close');
   await app.figureIs('bill-total', '€66.40');
   await app.sees('You approved the discount', app.part('detail'));
 });
@@ -161,4 +163,18 @@ test('a time and a threshold are saved as they are typed', async (t) => {
   await eventually(async () =>
     assertHas(await restaurant.read('settings'), { quietEnd: '10:45', discountThresholdPct: 35 }),
   );
+});
+
+test('an alert opens from the restaurant list, with Mark read in view however long its history', async (t) => {
+  const restaurant = await newRestaurant(server);
+  const app = await open(t, 'restaurants', { owner: restaurant.owner });
+  await app.sees('No alerts');
+  const changes = Array.from({ length: 30 }, (_, total) =>
+    restaurant.event('bill_updated', { id: 1, total }),
+  );
+  await restaurant.post([...changes, deletion(restaurant, 1)]);
+  await app.part('alert-row').click();
+  await app.sees('What led to it');
+  const { y, height } = await app.button(/^Mark read$/).boundingBox();
+  assert.ok(y + height < app.page.viewportSize().height);
 });

@@ -67,3 +67,10 @@ test('currencies are never added up, and a late reply never shows under another 
   await app.figureIs('open-bills', '1');
   await app.figureIs('revenue', '¥1,200.00');
 });
+
+test('text follows the browser’s font size, and a report has no false zeros before the first data', async (t) => {
+  const app = await openAt(t, await newRestaurant(server), 'revenue', { textScale: 2 });
+  const title = app.page.getByText('No data yet');
+  assert.equal(await title.evaluate((text) => getComputedStyle(text).fontSize), '34px');
+  await app.seesNo('€0.00');
+});

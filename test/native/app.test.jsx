@@ -11,6 +11,7 @@ import { shareAsync } from 'expo-sharing';
 import { AppState, BackHandler, Platform } from 'react-native';
 import {
   currentScreen,
+  followLink,
   goTo,
   goToOwnerScreen,
   grill,
@@ -40,7 +41,7 @@ async function pick(date) {
   if (!isAndroid) await press('Done');
 }
 
-test('a self-hosted server can be chosen, and the token goes to the keychain alone', async () => {
+test('a self-hosted server can be chosen, a link waits for the sign-in, and the token goes to the keychain alone', async () => {
   await startSignedOut();
   fireEvent.changeText(screen.getByLabelText('Server address'), ` ${server.url.toUpperCase()}/app/ `);
   await press('Use this server');
@@ -54,8 +55,9 @@ test('a self-hosted server can be chosen, and the token goes to the keychain alo
   }
   fireEvent.changeText(screen.getByLabelText('E-mail'), server.login.email);
   fireEvent.changeText(screen.getByLabelText('Password'), server.login.password);
+  await followLink(`tillsight://restaurants/${grill.id}/staff`);
   await press('Sign in');
-  await sees('Harbour Grill');
+  await sees('On shift now');
 
   const { token } = JSON.parse(await SecureStore.getItemAsync('tillsight.session')).state;
   expect(token).toHaveLength(43);

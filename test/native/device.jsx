@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import * as SecureStore from 'expo-secure-store';
-import { AppState, Dimensions, Platform } from 'react-native';
+import { AppState, Dimensions, Linking, Platform } from 'react-native';
 import { App } from '../../app/src/App';
 import { navigationRef, openRestaurant } from '../../app/src/screens/(auth)/navigation';
 import { usePreferences } from '../../app/src/sync/preferences';
@@ -56,6 +56,11 @@ export const moveApp = (state) =>
     AppState.currentState = state;
     for (const [event, listener] of AppState.addEventListener.mock.calls)
       if (event === 'change') listener(state);
+  });
+
+export const followLink = (url) =>
+  act(async () => {
+    for (const [, listener] of Linking.addEventListener.mock.calls) listener({ url });
   });
 
 export function sendEvent(type, data) {

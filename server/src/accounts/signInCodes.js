@@ -1,9 +1,8 @@
 import { SIGN_IN_CODE_LENGTH } from '@tillsight/core/fields';
-import { MINUTE_MS } from '@tillsight/core/limits';
+import { MINUTE_MS, SIGN_IN_CODE_MINUTES } from '@tillsight/core/limits';
 import { keyedHash, randomText } from '../secrets.js';
 import { limitedTry } from './limits.js';
 
-export const CODE_MINUTES = 10;
 const MAX_TRIES = 5;
 
 export const WRONG_CODE = 'That code is wrong or has expired.';
@@ -20,7 +19,11 @@ export async function requestCode({ clock, db, jobs, limits, log, mailer }, emai
     `INSERT INTO sign_in_codes (owner_id, tries, expires_at, mail_due_at)
        SELECT id, 0, $expiresAt, $now FROM owners WHERE email = $email
        ON CONFLICT (owner_id) DO UPDATE SET code_hash = NULL, tries = 0, expires_at = $expiresAt, mail_due_at = $now`,
-    { email, now: new Date(clock.now()), expiresAt: new Date(clock.now() + CODE_MINUTES * MINUTE_MS) },
+    {
+      email,
+      now: new Date(clock.now()),
+      expiresAt: new Date(clock.now() + SIGN_IN_CODE_MINUTES * MINUTE_MS),
+    },
   );
   jobs.wake('codes');
 }

@@ -1,6 +1,6 @@
 import { promisify } from 'node:util';
 import express from 'express';
-import { cutOff, notJson, tooLarge } from '../errors.js';
+import { cutOff, invalid, notJson, tooLarge } from '../errors.js';
 
 const STALLED_AFTER_MS = 15_000;
 
@@ -30,6 +30,7 @@ export function bodyReader(maxBodyKb) {
       return request.body?.length ? JSON.parse(utf8.decode(request.body)) : undefined;
     } catch (error) {
       if (error.status === 413) throw overLimit();
+      if (error.status === 415) throw invalid(null, 'Send no Content-Encoding, or else gzip, deflate or br.');
       throw wasCutOff() ? cutOff() : notJson();
     } finally {
       if (isOnItsWay) request.socket?.setTimeout(0);

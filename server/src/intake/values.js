@@ -66,7 +66,7 @@ const TIDY_DECIMAL = /^-?\d{1,12}(\.\d{1,6})?$/;
 const ANY_DECIMAL = /^[+-]?(\d{1,99}(\.\d{0,99})?|\.\d{1,99})$/;
 
 export const amount = scalar(
-  'Write a number with a decimal point and no commas, spaces or symbols, such as "1234.50" or "12.50".',
+  'Write a number with a decimal point and no commas, spaces, symbols or exponent, such as "1234.50" or "12.50".',
   (input, refuse) => {
     const written = String(input).trim();
     if (TIDY_DECIMAL.test(written)) return written;
@@ -117,5 +117,5 @@ export const timestamp = scalar(
 
 export const date = scalar('Write a real date from 2000 on as YYYY-MM-DD.', (input, refuse) => {
   const written = String(input).trim();
-  return written.startsWith('2') && readTimestamp(`${written}T00:00`) ? written : refuse();
+  return /^2...-..-..$/.test(written) && readTimestamp(`${written}T00:00`) ? written : refuse();
 });

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@tillsight/core/limits';
 import { decimal, ZERO } from '@tillsight/core/money';
-import { finalBill, statedTotal } from './bill.js';
+import { finalBill } from './bill.js';
+import { countedElsewhere } from './loss.js';
 import { cashTaken } from './payment.js';
 
 const BILL_ALERT_TYPES = new Set(['bill_deleted', 'discount_requested', 'dish_removed']);
@@ -12,21 +13,6 @@ function flagsOf(step, index, payments) {
   const isBeforeCash =
     next && next.event.at - step.event.at <= JUST_BEFORE_MS && cashTaken(next.after).gt(ZERO);
   return isBeforeCash ? ['before_cash_payment'] : [];
-}
-
-const lowersTotal = ({ before, after }) => before !== null && decimal(after.total).lt(before.total);
-
-/** Whether a removed dish never came off the total of a bill that ended deleted, so that the deletion holds its loss. */
-function isInDeletedTotal(steps, index) {
-  const [{ event, before }, bill] = [steps[index], finalBill(steps)];
-  if (event.type !== 'dish_removed' || !before || bill.status !== 'deleted' || bill.mergedIntoId)
-    return false;
-  const deletion = steps.findLastIndex((step) => step.event.type === 'bill_deleted');
-  return (
-    decimal(steps[deletion].after.total).gte(event.data.amount ?? 0) &&
-    !lowersTotal(steps[index - 1]) &&
-    steps.slice(index, deletion + 1).every((step) => statedTotal(step.event) == null)
-  );
 }
 
 /** The facts of each alert on a bill, as `{ event, amount, details, billTotal }`. */
@@ -46,8 +32,9 @@ export function billAlerts(steps) {
         details: {
           billNumber: billNumber ?? bill?.number,
           tableId: after?.tableId ?? bill?.tableId,
+          waiterName: after?.waiterName ?? bill?.waiterName,
           flags: flagsOf(step, index, payments),
-          isInDeletedTotal: isInDeletedTotal(steps, index),
+          countedIn: countedElsewhere(steps, index),
           reason,
           percent,
           dishName,

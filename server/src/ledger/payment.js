@@ -1,7 +1,9 @@
 import { decimal, sum, ZERO } from '@tillsight/core/money';
 
 function methodAfter(bill, { payments, paymentMethod }) {
-  const methods = [...new Set(payments?.map((payment) => payment.method))];
+  // Some tills list every method, with 0 for those not used.
+  const used = payments?.filter(({ amount }) => !ZERO.eq(amount));
+  const methods = [...new Set((used?.length ? used : payments)?.map(({ method }) => method))];
   if (methods.length > 1) return 'other';
   if (methods.length === 1) return paymentMethod ?? methods[0];
   return paymentMethod === undefined ? bill.paymentMethod : paymentMethod;

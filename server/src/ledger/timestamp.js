@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@tillsight/core/limits';
 
 const ISO_8601 =
-  /^(\d{4})-(\d\d)-(\d\d)[T ]([01]\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,](\d{1,12}))?)? ?(?:(Z)|([+-])([01]\d)(?::?([0-5]\d))?)?$/i;
+  /^(\d{4})-?(\d\d)-?(\d\d)[T ]([01]\d|2[0-3]):?([0-5]\d)(?::?([0-5]\d)(?:[.,](\d{1,12}))?)? ?(?:(Z)|([+-])([01]\d)(?::?([0-5]\d))?)?$/i;
 
 /**
  * Reads a till's time into what its wall clock showed (as if that were UTC) and its offset, if it states one.

@@ -2,20 +2,35 @@ import { amountText, decimal, sum } from '@tillsight/core/money';
 import { kindsSent } from '../restaurants/view.js';
 import { allOf, cursorValue, keysetPage, pageQuery } from './paging.js';
 
-/**
- * SQL for what report `r` should have said. Until its register has had a movement there is nothing to expect,
- * and a difference would be a false one.
- */
-export const EXPECTED_CASH = `(SELECT r.expected FROM events e WHERE (e.restaurant_id, e.record_id) = (r.restaurant_id, r.register_id)
-  AND e.type = 'cash_moved' AND e.at <= r.at ORDER BY e.at LIMIT 1)`;
+// Someone who counts again within a quarter of an hour corrects their own count.
+const ownCounts = (
+  when,
+) => `FROM cash_reports o WHERE (o.restaurant_id, o.register_id) = (r.restaurant_id, r.register_id)
+  AND r.counted AND o.counted AND o.staff_name IS NOT DISTINCT FROM r.staff_name
+  AND o.at BETWEEN r.at - interval '15 min' AND r.at + interval '15 min' AND ${when}`;
 
-function present(restaurant, { id, registerId, at, amount, counted, staffName, expected }) {
+const IS_RECOUNTED = `EXISTS (SELECT ${ownCounts('o.at > r.at')})`;
+
+/**
+ * SQL for what report `r` should have said. There is nothing to expect of a count that was corrected, nor until
+ * the register has had a movement, and a difference would be a false one.
+ */
+export const EXPECTED_CASH = `(
+  SELECT r.expected - (SELECT coalesce(sum(o.amount - o.expected), 0) ${ownCounts('o.at < r.at')}
+    HAVING count(*) = count(o.expected)) AS expected
+  FROM events e WHERE (e.restaurant_id, e.record_id) = (r.restaurant_id, r.register_id)
+    AND e.type = 'cash_moved' AND e.at <= r.at AND NOT ${IS_RECOUNTED} ORDER BY e.at LIMIT 1)`;
+
+const REPORT_COLUMNS = `r.*, ${EXPECTED_CASH}, ${IS_RECOUNTED} AS recounted`;
+
+function present(restaurant, { id, registerId, at, amount, counted, recounted, staffName, expected }) {
   return {
     id,
     registerId,
     occurredAt: restaurant.calendar.timeText(at),
     amount: amountText(amount),
     counted,
+    recounted,
     staffName,
     expected: amountText(expected),
     difference: expected === null ? null : amountText(decimal(amount).minus(expected)),
@@ -40,7 +55,7 @@ async function cashSalesAfter(restaurant, at) {
 /** The registers now. `cashSalesSince` is given only for a till that reports balances and no movements. */
 export async function cashNow(restaurant) {
   const rows = await restaurant.select(
-    `SELECT r.*, ${EXPECTED_CASH}, s.amount AS balance FROM ${LAST_REPORTS} ORDER BY s.register_id <> 'main', s.register_id`,
+    `SELECT ${REPORT_COLUMNS}, s.amount AS balance FROM ${LAST_REPORTS} ORDER BY s.register_id <> 'main', s.register_id`,
   );
   if (rows.length === 0) return { cash: null, registers: [], cashSalesSince: null };
   return {
@@ -61,7 +76,7 @@ const MOST_COUNTS = 200;
 
 export async function cashCountsOn(restaurant, date) {
   const rows = await restaurant.select(
-    `SELECT r.*, ${EXPECTED_CASH} FROM cash_reports r WHERE restaurant_id = $restaurantId AND date = $date AND counted
+    `SELECT ${REPORT_COLUMNS} FROM cash_reports r WHERE restaurant_id = $restaurantId AND date = $date AND counted
      ORDER BY at DESC, id LIMIT ${MOST_COUNTS}`,
     { date },
   );

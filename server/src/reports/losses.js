@@ -4,31 +4,34 @@ import { amountText } from '@tillsight/core/money';
 import { EXPECTED_CASH } from './cash.js';
 import { allOf, cursorValue, keysetPage, pageQuery } from './paging.js';
 
-const billOf = (alias, column) => `LEFT JOIN LATERAL (
-  SELECT number, waiter_name FROM bills WHERE (id, restaurant_id) = (${alias}.${column}, ${alias}.restaurant_id)) b ON true`;
-
 const ENTRY_COLUMNS =
   'restaurant_id, date, at, id, amount, subject, staff_name, waiter_name, bill_id, alert_id';
 
+// `countedIn` is explained in ledger/loss.js.
+const IS_OWN_LOSS = `(details->>'countedIn' IS NULL OR details->>'countedIn' = 'any_refund' AND (
+  SELECT true FROM refunds WHERE (bill_id, restaurant_id) = (a.ref_id, a.restaurant_id) AND NOT voided LIMIT 1) IS NULL)`;
+
+// Some tills write a loss with a minus sign, which must not cancel another.
 const ENTRIES = {
   // The alert has the total at the time of the deletion, which a till may zero afterwards.
-  deletions: `SELECT restaurant_id, date, listed_at, id, amount, number, staff_name, waiter_name, id, NULL
+  deletions: `SELECT restaurant_id, date, listed_at, id, greatest(amount, 0), number, staff_name, details->>'waiterName', id, NULL
     FROM bills b, LATERAL (
-      SELECT amount, staff_name FROM (
+      SELECT amount, staff_name, details FROM (
         SELECT * FROM alerts WHERE (ref_id, restaurant_id) = (b.id, b.restaurant_id) OFFSET 0) of_bill
       WHERE type = 'bill_deleted' ORDER BY occurred_at DESC, event_id DESC LIMIT 1) deletion
-    WHERE status = 'deleted' AND merged_into_id IS NULL`,
-  removedDishes: `SELECT restaurant_id, date, occurred_at, event_id,
-      CASE WHEN details->'isInDeletedTotal' = 'true' THEN 0 ELSE amount END,
-      details->>'dishName', staff_name, waiter_name, ref_id, a.id
-    FROM alerts a ${billOf('a', 'ref_id')} WHERE type = 'dish_removed'`,
+    WHERE status = 'deleted' AND merged_into_id IS NULL AND details->>'countedIn' IS NULL`,
+  removedDishes: `SELECT restaurant_id, date, occurred_at, event_id, CASE WHEN ${IS_OWN_LOSS} THEN abs(amount) ELSE 0 END,
+      details->>'dishName', staff_name, details->>'waiterName', ref_id, id
+    FROM alerts a WHERE type = 'dish_removed'`,
   discounts: `SELECT restaurant_id, date, listed_at, id, abs(discount_total), number, NULL, waiter_name, id, NULL
     FROM bills WHERE status = 'paid' AND discount_total <> 0`,
   refunds: `SELECT restaurant_id, date, at, id, amount, number, staff_name, waiter_name, bill_id, NULL
-    FROM refunds r ${billOf('r', 'bill_id')} WHERE NOT voided`,
-  writeOffs: `SELECT a.restaurant_id, date, occurred_at, event_id, amount, coalesce(details->>'productName', p.name), staff_name, NULL, NULL, a.id
+    FROM refunds r LEFT JOIN LATERAL (
+      SELECT number, waiter_name FROM bills WHERE (id, restaurant_id) = (r.bill_id, r.restaurant_id)) b ON true
+    WHERE NOT voided`,
+  writeOffs: `SELECT a.restaurant_id, date, occurred_at, event_id, abs(amount), coalesce(details->>'productName', p.name), staff_name, NULL, NULL, a.id
     FROM alerts a LEFT JOIN products p ON (p.id, p.restaurant_id) = (a.ref_id, a.restaurant_id) WHERE type = 'write_off'`,
-  cashShortfalls: `SELECT restaurant_id, date, at, id, expected - amount, register_id, staff_name, NULL, NULL, NULL
+  cashShortfalls: `SELECT restaurant_id, date, at, id, ${EXPECTED_CASH} - amount, register_id, staff_name, NULL, NULL, NULL
     FROM cash_reports r WHERE counted AND amount < ${EXPECTED_CASH}`,
 };
 

@@ -11,11 +11,15 @@ export const rolesOnDuty = (restaurant) =>
     { since: new Date(restaurant.now - LONGEST_SHIFT_MS) },
   );
 
+// A till may clock someone in again under the same id after a break, which moves the shift's start.
+const FIRST_CLOCK_IN = `(SELECT min(at) FROM events
+  WHERE (restaurant_id, kind, record_id) = (s.restaurant_id, 'shift', s.id))`;
+
 /** Whether the till reported shifts around an instant, and yet none of this person's covers it. */
 export async function wasOffTheClock(restaurant, staffName, at) {
   const [{ isCovered }] = await restaurant.select(
-    `SELECT bool_or(lower(staff_name) = lower($staffName) AND start_at <= $at AND (end_at IS NULL OR end_at >= $at)) AS is_covered
-     FROM shifts WHERE restaurant_id = $restaurantId AND start_at BETWEEN $at::timestamptz - interval '7 days' AND $at::timestamptz + interval '1 day'`,
+    `SELECT bool_or(lower(staff_name) = lower($staffName) AND (end_at IS NULL OR end_at >= $at) AND ${FIRST_CLOCK_IN} <= $at) AS is_covered
+     FROM shifts s WHERE restaurant_id = $restaurantId AND start_at BETWEEN $at::timestamptz - interval '7 days' AND $at::timestamptz + interval '1 day'`,
     { staffName, at: new Date(at) },
   );
   return isCovered === false;

@@ -1,4 +1,5 @@
-import { CODE_MINUTES, issueCode } from '../../accounts/signInCodes.js';
+import { SIGN_IN_CODE_MINUTES } from '@tillsight/core/limits';
+import { issueCode } from '../../accounts/signInCodes.js';
 import { forEachDue } from './due.js';
 
 export const sendDueCodes = (context) =>
@@ -10,7 +11,7 @@ export const sendDueCodes = (context) =>
       if (!owner || expiresAt <= context.clock.now()) return null;
       await context.mailer.send(owner.email, {
         heading: 'Your Tillsight code',
-        intro: `Enter this code in the app. It works once, within ${CODE_MINUTES} minutes.`,
+        intro: `Enter this code in the app. It works once, within ${SIGN_IN_CODE_MINUTES} minutes.`,
         code: await issueCode(context, ownerId),
         footer: 'Give it to nobody. If you didn’t ask for it, you can ignore this mail.',
       });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@tillsight/core/limits';
-import { sum } from '@tillsight/core/money';
+import { decimal, sum } from '@tillsight/core/money';
 import groupBy from 'lodash-es/groupBy.js';
 import { insertInto, updateIn, upsertInto } from '../../db/bulkWriter.js';
 import { mutedBy } from '../../ledger/muting.js';
@@ -60,7 +60,7 @@ function addToWriteOffTotals(filing, writeOffs) {
       count: alerts.length,
       unpriced: alerts.filter(({ amount }) => amount === null).length,
       qty: sum(alerts.map(({ event }) => event.data.qty)),
-      amount: sum(alerts.map(({ amount }) => amount)),
+      amount: sum(alerts.map(({ amount }) => decimal(amount ?? 0).abs())),
     });
   }
 }

@@ -1,4 +1,5 @@
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useLayout } from '../../../utils/layout';
 import { useAction } from '../../../utils/useAction';
 import { AppText, Button, Card, IconButton, Row } from '../../atoms';
 import { Notice } from '../Notice';
@@ -7,7 +8,7 @@ import { useStyles } from './styles';
 
 /** Open for as long as it is rendered. One that `holdsTyping` doesn't close at a stray tap outside it. */
 export function Dialog({ title, onClose, holdsTyping, top, children }) {
-  const styles = useStyles();
+  const [styles, { fontScale }] = [useStyles(), useLayout()];
   return (
     <Modal
       transparent
@@ -20,7 +21,7 @@ export function Dialog({ title, onClose, holdsTyping, top, children }) {
         {!holdsTyping && (
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         )}
-        <Card gap="xs" style={styles.sheet}>
+        <Card gap="xs" style={[styles.sheet, { maxWidth: 520 * fontScale }]}>
           <Row gap="sm" style={styles.titleRow}>
             <AppText fill isHeading variant="title">
               {title}

@@ -12,7 +12,7 @@ export function ShareList({ rows, money, tone = 'primary', empty }) {
     >
       <Column gap={5}>
         <Row gap="sm">
-          <AppText fill weight="medium" lines={1}>
+          <AppText fill weight="medium" lines={2}>
             {label}
             {Boolean(detail) && <AppText variant="caption"> · {detail}</AppText>}
           </AppText>

@@ -52,7 +52,7 @@ export function LinkRestaurantScreen({ route, navigation }) {
   ) : (
     <>
       <WithChoices>{(choices) => <NewRestaurantForm choices={choices} onLinked={showSteps} />}</WithChoices>
-      <Card isInset gap="lg" style={{ marginTop: 'auto' }}>
+      <Card isInset gap="lg" style={{ marginTop: 8 }}>
         <AppText variant="label">Once you have the code</AppText>
         {nextSteps}
       </Card>

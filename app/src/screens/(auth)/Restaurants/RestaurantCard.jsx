@@ -7,6 +7,7 @@ import { useNow } from '../../../sync/connection';
 import { useUnreadCount } from '../../../sync/useLive';
 import { tradingHours } from '../../../utils/chartBars';
 import { LINK_STATUSES } from '../../../utils/kinds';
+import { useLayout } from '../../../utils/layout';
 import { timeLabel } from '../../../utils/time';
 import { openRestaurant } from '../navigation';
 import { SPARK_HEIGHT, useStyles } from './styles';
@@ -62,7 +63,7 @@ export function RestaurantCard({ restaurant }) {
             )}
           </AppText>
         </Column>
-        {figure.length <= LONGEST_BESIDE_SPARK && <Spark {...restaurant} />}
+        {figure.length * useLayout().fontScale <= LONGEST_BESIDE_SPARK && <Spark {...restaurant} />}
       </Row>
       <Row wrap gap="sm" justify="space-between" style={styles.footer}>
         <AppText variant="caption">{lastData(restaurant, now)}</AppText>

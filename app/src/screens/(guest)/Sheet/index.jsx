@@ -26,7 +26,7 @@ export const EmailField = (props) => (
 /** The hero, with the sheet that overlaps it. */
 export function Sheet({ title, children }) {
   const { top, bottom } = useSafeAreaInsets();
-  const [{ isPhone }, { height }] = [useLayout(), useWindowDimensions()];
+  const [{ isPhone, fontScale }, { height }] = [useLayout(), useWindowDimensions()];
   return (
     <ScrollView
       role="main"
@@ -54,7 +54,10 @@ export function Sheet({ title, children }) {
         </AppText>
       </LinearGradient>
       <View style={styles.overlap}>
-        <Card gap="lg" style={[styles.sheet, isPhone && { padding: SPACE.xl }]}>
+        <Card
+          gap="lg"
+          style={[styles.sheet, { maxWidth: 480 * fontScale }, isPhone && { padding: SPACE.xl }]}
+        >
           <AppText isHeading variant="title">
             {title}
           </AppText>

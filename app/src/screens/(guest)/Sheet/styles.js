@@ -14,5 +14,5 @@ export const styles = StyleSheet.create({
   largeDisc: { width: 520, height: 520, top: -260, left: '68%' },
   smallDisc: { width: 260, height: 260, top: 200, left: -80 },
   overlap: { marginTop: -52, paddingHorizontal: SPACE.md, alignItems: 'center' },
-  sheet: { width: '100%', maxWidth: 480, padding: 32, borderRadius: 28 },
+  sheet: { width: '100%', padding: 32, borderRadius: 28 },
 });

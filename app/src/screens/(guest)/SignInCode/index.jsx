@@ -1,4 +1,5 @@
 import { emailField, signInCodeField } from '@tillsight/core/fields';
+import { SIGN_IN_CODE_MINUTES } from '@tillsight/core/limits';
 import { useState } from 'react';
 import { AppText, Button } from '../../../components/atoms';
 import { CodeField, Form } from '../../../components/molecules';
@@ -28,7 +29,7 @@ function EnterCode({ email, onAskAgain }) {
     <>
       <Form form={form} actions={<Button label="Sign in" isBusy={form.isBusy} onPress={form.submit} />}>
         <AppText tone="muted">
-          If {email} has an account, a code is on its way. It works for 10 minutes.
+          If {email} has an account, a code is on its way. It works for {SIGN_IN_CODE_MINUTES} minutes.
         </AppText>
         <CodeField form={form} />
       </Form>

@@ -109,7 +109,7 @@ export function AlertsScreen() {
           />
         )
       }
-      prompt={{ title: 'Alert detail', text: 'Choose an alert to see who did it and what led to it.' }}
+      prompt={{ title: 'Alert detail', text: 'Who did it, and what led to it, shows here.' }}
       isDetailOpen={Boolean(alertId)}
     />
   );

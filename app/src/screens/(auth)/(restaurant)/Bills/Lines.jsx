@@ -40,20 +40,18 @@ export function Lines({ lines }) {
       {lines.map(({ dishName, qty, price, discountPct, amount, removed }, index) => {
         const discount = Number(discountPct) ? `${discountPct}%` : '';
         return (
-          <Row key={index} gap="md" style={styles.line}>
-            <Column fill>
-              <Row wrap gap={6}>
-                <AppText {...(removed && { tone: 'muted', style: styles.struck })}>
-                  {dishName || 'Unnamed dish'}
-                </AppText>
-                {removed && <Pill tone="danger" label="Removed" />}
-              </Row>
-              {!isTable && (
-                <AppText variant="caption">
-                  {dotted(`${qty} × ${money(price)}`, discount && `${discount} off`)}
-                </AppText>
-              )}
-            </Column>
+          <Row key={index} wrap={!isTable} justify="flex-end" style={[styles.line, { columnGap: 12 }]}>
+            <Row wrap gap={6} fill={isTable} style={!isTable && { width: '100%' }}>
+              <AppText {...(removed && { tone: 'muted', style: styles.struck })}>
+                {dishName || 'Unnamed dish'}
+              </AppText>
+              {removed && <Pill tone="danger" label="Removed" />}
+            </Row>
+            {!isTable && (
+              <AppText variant="caption" style={{ flexGrow: 1 }}>
+                {dotted(`${qty} × ${money(price)}`, discount && `${discount} off`)}
+              </AppText>
+            )}
             {cells([qty, money(price), discount, money(removed ? null : amount)])}
           </Row>
         );

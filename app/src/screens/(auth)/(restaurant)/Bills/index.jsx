@@ -113,7 +113,7 @@ export function BillsScreen() {
           </DetailPane>
         )
       }
-      prompt={{ title: 'Bill detail', text: 'Choose a bill to see its dishes, payment and history.' }}
+      prompt={{ title: 'Bill detail', text: 'A bill’s dishes, payment and history show here.' }}
       isDetailOpen={Boolean(billId)}
     />
   );

@@ -25,7 +25,7 @@ const Total = ({ title, value, caption, onPress }) => (
   </Card>
 );
 
-function Count({ count: { registerId, staffName, occurredAt, amount, expected, difference } }) {
+function Count({ count: { registerId, staffName, occurredAt, amount, expected, difference, recounted } }) {
   const { money, time } = useRestaurant();
   const tone = ['danger', 'good', 'warning'][Math.sign(difference) + 1];
   return (
@@ -33,7 +33,8 @@ function Count({ count: { registerId, staffName, occurredAt, amount, expected, d
       title={dotted(time(occurredAt), staffName && `counted by ${staffName}`)}
       subtitle={dotted(
         registerName(registerId),
-        expected ? `expected ${money(expected)}` : 'nothing to compare with',
+        expected ? `expected ${money(expected)}` : !recounted && 'nothing to compare with',
+        recounted && 'corrected by the next count',
       )}
       value={money(amount)}
       caption={difference && <Pill tone={tone} label={capitalised(cashDifference(difference, money))} />}
@@ -50,7 +51,7 @@ function Day({
   const areTakingsKnown = sent.sales && (!hasGap || Number(cashTakings) !== 0);
   const where = dotted(
     counted(registers.length, 'register'),
-    cashSalesSince && `plus ${money(cashSalesSince)} of cash sales since`,
+    Number(cashSalesSince) !== 0 && `plus ${money(cashSalesSince)} of cash sales since`,
   );
   return (
     <>

@@ -1,6 +1,6 @@
 import { counted, dotted } from '@tillsight/core/text';
 import { Icon, Pill } from '../../../../components/atoms';
-import { ListRow, Panel } from '../../../../components/molecules';
+import { ListRow, Panel, StateMessage } from '../../../../components/molecules';
 import { dayLabel } from '../../../../utils/time';
 import { useOpen, useRestaurant } from '../context';
 
@@ -51,10 +51,10 @@ export function Closings({ closings }) {
         </ListRow>
       ))}
       {closings.length === 0 && (
-        <ListRow
-          weight="regular"
-          titleTone="muted"
-          title="Your till has sent no closing total, so there is nothing to compare."
+        <StateMessage
+          icon="git-compare-outline"
+          title="Nothing to compare"
+          text="Your till has sent no closing total."
         />
       )}
     </Panel>

@@ -6,12 +6,11 @@ const WIDTH_PER_CHARACTER = 12;
 
 /** Where the tiles go. Upright, the graph spans both columns. Tiles with long amounts get a row each. */
 export function Board({ revenue, money, floor, house, alerts, longestAmount = 0 }) {
-  const moneyTiles = (
-    <Grid minWidth={Math.max(TILE_WIDTH, longestAmount * WIDTH_PER_CHARACTER)}>{money}</Grid>
-  );
+  const amountWidth = Math.max(TILE_WIDTH, longestAmount * WIDTH_PER_CHARACTER);
+  const moneyTiles = <Grid minWidth={amountWidth}>{money}</Grid>;
   const liveTiles = (
     <>
-      <Grid minWidth={TILE_WIDTH}>{floor}</Grid>
+      <Grid minWidth={amountWidth}>{floor}</Grid>
       <Grid minWidth={TILE_WIDTH}>{house}</Grid>
     </>
   );

@@ -1,8 +1,9 @@
-import { Button, Skeleton } from '../../../../components/atoms';
+import { Skeleton } from '../../../../components/atoms';
 import { Loadable, Notice, Page } from '../../../../components/molecules';
 import { useLive } from '../../../../sync/useLive';
 import { doubtLines } from '../../../../utils/reportWording';
 import { useOpen, useParams, useRestaurant } from '../context';
+import { LinkStepsButton } from '../reports/AfterFirstData';
 import { dashboardSource } from './api';
 import { Board } from './Board';
 import { LatestAlerts } from './LatestAlerts';
@@ -14,7 +15,7 @@ const large = <Skeleton grow height={290} />;
 const skeleton = <Board revenue={large} money={pair} floor={pair} house={pair} alerts={large} />;
 
 function Dashboard({ day, date }) {
-  const { id, money } = useRestaurant();
+  const { money } = useRestaurant();
   const open = useOpen();
   const props = { day, date, isPast: !day.previous.until };
   return (
@@ -25,10 +26,7 @@ function Dashboard({ day, date }) {
           icon="hourglass"
           text="Waiting for first data. The figures start when your till uses its link code."
         >
-          <Button
-            label="Show link steps"
-            onPress={() => open.screen('LinkRestaurant', { restaurantId: id })}
-          />
+          <LinkStepsButton />
         </Notice>
       )}
       <Notice
@@ -37,7 +35,9 @@ function Dashboard({ day, date }) {
         onPress={() => open.screen('Connection')}
       />
       <Board
-        longestAmount={Math.max(money(day.profit).length, money(day.cash).length)}
+        longestAmount={Math.max(
+          ...[day.profit, day.cash, day.openBills.value].map((amount) => money(amount).length),
+        )}
         revenue={<RevenueTile {...props} />}
         money={[<ProfitTile key="profit" {...props} />, <CashTile key="cash" {...props} />]}
         floor={[<OpenBillsTile key="bills" {...props} />, <TablesTile key="tables" {...props} />]}

@@ -82,7 +82,10 @@ export function CashTile({ day, date, isPast }) {
       tone="good"
       unknown={unknownBecause(day, cash !== null, sent.cashMovements ? 'No cash report yet' : undefined)}
       value={money(cash)}
-      caption={dotted(lastReport(), cashSalesSince && `plus ${money(cashSalesSince)} of cash sales since`)}
+      caption={dotted(
+        lastReport(),
+        Number(cashSalesSince) !== 0 && `plus ${money(cashSalesSince)} of cash sales since`,
+      )}
       onPress={() => open.screen('Cash', { date })}
     />
   );

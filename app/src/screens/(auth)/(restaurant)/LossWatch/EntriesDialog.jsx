@@ -38,6 +38,7 @@ export function EntriesDialog({ measure, range: { from, to }, waiter, onClose })
             subtitle={dotted(
               entry.waiterName,
               entry.staffName !== entry.waiterName && entry.staffName && `by ${entry.staffName}`,
+              measure === 'removedDishes' && entry.amount === '0.00' && 'no further loss',
             )}
             value={restaurant.money(entry.amount)}
             caption={restaurant.time(entry.at)}

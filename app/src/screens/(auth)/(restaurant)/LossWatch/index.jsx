@@ -4,6 +4,7 @@ import { Choices, Columns, ListRow, Loadable, Page } from '../../../../component
 import { useLive } from '../../../../sync/useLive';
 import { LOSS_KINDS, NOT_SENT } from '../../../../utils/kinds';
 import { useParams, useRestaurant } from '../context';
+import { AfterFirstData } from '../reports/AfterFirstData';
 import { lossWatchSource } from './api';
 import { LossRow, shareOfRevenue } from './LossRow';
 import { Staff } from './Staff';
@@ -14,6 +15,7 @@ function Totals({ watch }) {
   const share = shareOfRevenue(total, watch);
   const earlier = (amount) =>
     `${money(amount)}${previous.revenue > 0 ? ` (${shareOfRevenue(amount, previous)})` : ''}`;
+  const hasEarlier = previous.tradingDays > 0;
   const isKnown = (measure) => measure !== 'cashShortfalls' || (sent.cashReports && sent.cashMovements);
   return (
     <Card style={{ paddingBottom: 8 }}>
@@ -23,8 +25,9 @@ function Totals({ watch }) {
           {share && <Pill label={`${share} of revenue`} />}
         </Figure>
         <AppText variant="caption">
-          against {earlier(previous.total)} in the {days} days before
-          {previous.tradingDays < watch.tradingDays / 2 &&
+          {hasEarlier ? `against ${earlier(previous.total)} in` : 'No sales in'} the {days} days before
+          {hasEarlier &&
+            previous.tradingDays < watch.tradingDays / 2 &&
             `, only ${previous.tradingDays} of which had sales`}
         </AppText>
       </Column>
@@ -36,7 +39,7 @@ function Totals({ watch }) {
               measure={measure}
               total={measures[measure]}
               range={watch}
-              before={earlier(previous.measures[measure].amount)}
+              before={hasEarlier && earlier(previous.measures[measure].amount)}
             />
           ) : (
             <ListRow
@@ -58,16 +61,18 @@ export function LossWatchScreen() {
   const [{ days = 30 }, setParams] = useParams();
   return (
     <Page>
-      <Choices
-        options={LOSS_WATCH_DAYS.map((count) => [count, `${count} days`])}
-        value={days}
-        onChange={(value) => setParams({ days: value })}
-      />
-      <Loadable query={useLive(lossWatchSource(useRestaurant(), days))}>
-        {(watch) => (
-          <Columns needRoom leftShare={1} left={<Totals watch={watch} />} right={<Staff watch={watch} />} />
-        )}
-      </Loadable>
+      <AfterFirstData>
+        <Choices
+          options={LOSS_WATCH_DAYS.map((count) => [count, `${count} days`])}
+          value={days}
+          onChange={(value) => setParams({ days: value })}
+        />
+        <Loadable query={useLive(lossWatchSource(useRestaurant(), days))}>
+          {(watch) => (
+            <Columns needRoom leftShare={1} left={<Totals watch={watch} />} right={<Staff watch={watch} />} />
+          )}
+        </Loadable>
+      </AfterFirstData>
     </Page>
   );
 }

@@ -5,7 +5,7 @@ import { AppText, Column, Row } from '../../../../components/atoms';
 import { useTheme } from '../../../../utils/theme';
 import { useRestaurant } from '../context';
 
-const bar = { flexGrow: 1, minHeight: 20, maxHeight: 64, borderRadius: 8 };
+const bar = { flexGrow: 1, minHeight: 20, maxHeight: 48, borderRadius: 8 };
 
 /** From revenue to profit. Each bar starts where the one above it ends. */
 export function Waterfall({ report }) {

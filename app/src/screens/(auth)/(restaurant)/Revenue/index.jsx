@@ -57,26 +57,30 @@ function Revenue({ report }) {
       .map(({ name, amount, count }) => ({ label: labelOf(name), detail: counted(count, 'bill'), amount }))
       .concat(refunds);
   const { isWide } = useLayout();
-  const methods = (
-    <Shares title="Payment methods" rows={billRows(report.paymentMethods, (name) => PAYMENT_METHODS[name])} />
+  const waiters = (
+    <Shares
+      grow={!isWide}
+      title="Sales by waiter"
+      rows={billRows(report.waiters, (name) => name ?? 'No waiter named')}
+    />
   );
   return (
     <Columns
       lead={<Overview report={report} />}
       left={
         <>
-          {!isWide && methods}
           <Shares
-            grow
-            title="Sales by waiter"
-            rows={billRows(report.waiters, (name) => name ?? 'No waiter named')}
+            grow={isWide}
+            title="Payment methods"
+            rows={billRows(report.paymentMethods, (name) => PAYMENT_METHODS[name])}
           />
+          {!isWide && waiters}
           {refundsDialog}
         </>
       }
       right={
         <>
-          {isWide && methods}
+          {isWide && waiters}
           <Shares
             grow
             title="Top dishes"

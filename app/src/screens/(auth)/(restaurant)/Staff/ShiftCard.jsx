@@ -40,7 +40,7 @@ export function ShiftCard({ shift: { staffName, role, status, startAt, endAt, sa
         </Column>
         <Pill {...STATUSES[status]} />
       </Row>
-      <Facts facts={facts} />
+      <Facts facts={facts} minWidth="24%" />
     </Card>
   );
 }

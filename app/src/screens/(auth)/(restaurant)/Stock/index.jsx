@@ -91,7 +91,7 @@ export function StockScreen() {
           </DetailPane>
         )
       }
-      prompt={{ title: 'Product detail', text: 'Choose a product to see its level and write-offs.' }}
+      prompt={{ title: 'Product detail', text: 'A product’s level and write-offs show here.' }}
       isDetailOpen={Boolean(productId)}
     />
   );

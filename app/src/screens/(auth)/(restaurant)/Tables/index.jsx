@@ -13,6 +13,7 @@ import { knowsTables, tablesSource } from './api';
 import { TableShape } from './TableShape';
 
 const TABLE_WIDTH = 166;
+const WIDTH_PER_CHARACTER = 10;
 
 /** Area headings, each followed by rows of up to `columns` tables. */
 function floorRows(tables, columns) {
@@ -38,7 +39,9 @@ export function TablesScreen() {
   const listed = query.data?.items ?? [];
   const tables = knowsTables(restaurant.sent, listed.length) ? listed : [];
   const thatAre = (wanted) => tables.filter((table) => !wanted || table.state === wanted);
-  const columns = Math.max(1, Math.floor((width - 2 * gutter + gap) / (TABLE_WIDTH * fontScale)));
+  const longestTotal = Math.max(...tables.map(({ openTotal }) => restaurant.money(openTotal).length));
+  const tableWidth = Math.max(TABLE_WIDTH, longestTotal * WIDTH_PER_CHARACTER) * fontScale;
+  const columns = Math.max(1, Math.floor((width - 2 * gutter + gap) / tableWidth));
   const opener = (table) => {
     const [first, second] = table.openBills;
     return first && (() => (second ? setCrowded(table) : open.bill(first.id)));
