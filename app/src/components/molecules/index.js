@@ -1,3 +1,4 @@
+export { AmountRow } from './AmountRow';
 export { BarChart } from './BarChart';
 export { Choices } from './Choices';
 export { Columns, Grid } from './Columns';

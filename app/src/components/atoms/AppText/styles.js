@@ -14,7 +14,7 @@ export const TONES = {
 };
 
 export const styles = StyleSheet.create({
-  base: { flexShrink: 1 },
+  base: { flexShrink: 1, maxWidth: '100%' },
   title: { ...type('bold', 22, 28), letterSpacing: -0.3 },
   heading: type('semibold', 17, 23),
   strong: type('semibold', 15, 20),
@@ -23,5 +23,5 @@ export const styles = StyleSheet.create({
   caption: type('regular', 13, 18),
   small: type('regular', 12, 16),
   numeric: { fontVariant: ['tabular-nums'], flexShrink: 0 },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 });

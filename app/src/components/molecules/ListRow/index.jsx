@@ -1,51 +1,21 @@
-import { useLayout } from '../../../utils/layout';
-import { AppText, Card, Column, Icon, IconTile, Row, Touchable } from '../../atoms';
+import { AppText, Card, Icon, IconTile, Touchable } from '../../atoms';
+import { AmountRow } from '../AmountRow';
 import { useStyles } from './styles';
 
-function Cells({
-  icon,
-  tone,
-  leading,
-  title,
-  titleTone,
-  weight,
-  subtitle,
-  lines,
-  value,
-  valueTone,
-  caption,
-  children,
-}) {
+function Cells({ icon, tone, leading, title, titleTone, weight, subtitle, lines, children, ...amount }) {
   return (
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
-      {/* A long amount drops under the title, and does not squeeze it. */}
-      <Row fill wrap justify="flex-end" style={{ columnGap: 8 }}>
-        <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: 110 * useLayout().fontScale }}>
-          <AppText variant="strong" tone={titleTone} weight={weight} lines={lines}>
-            {title}
+      <AmountRow fill {...amount}>
+        <AppText variant="strong" tone={titleTone} weight={weight} lines={lines}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="caption" lines={lines}>
+            {subtitle}
           </AppText>
-          {Boolean(subtitle) && (
-            <AppText variant="caption" lines={lines}>
-              {subtitle}
-            </AppText>
-          )}
-        </Column>
-        {value !== undefined && (
-          <Column align="flex-end" style={{ maxWidth: '100%' }}>
-            <AppText numeric variant="strong" tone={valueTone} align="right">
-              {value}
-            </AppText>
-            {typeof caption === 'string' ? (
-              <AppText numeric variant="caption" align="right">
-                {caption}
-              </AppText>
-            ) : (
-              caption
-            )}
-          </Column>
         )}
-      </Row>
+      </AmountRow>
       {children}
     </>
   );

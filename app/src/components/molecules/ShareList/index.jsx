@@ -1,4 +1,5 @@
-import { AppText, Column, Row, SegmentBar, Touchable } from '../../atoms';
+import { AppText, Column, SegmentBar, Touchable } from '../../atoms';
+import { AmountRow } from '../AmountRow';
 
 /** Rows of `{ label, detail, amount, onPress }`, each with a bar against the largest. */
 export function ShareList({ rows, money, tone = 'primary', empty }) {
@@ -11,15 +12,12 @@ export function ShareList({ rows, money, tone = 'primary', empty }) {
       style={onPress && { minHeight: 44, marginVertical: -6, justifyContent: 'center' }}
     >
       <Column gap={5}>
-        <Row gap="sm">
-          <AppText fill weight="medium" lines={2}>
+        <AmountRow value={money(amount)}>
+          <AppText weight="medium" lines={2}>
             {label}
             {Boolean(detail) && <AppText variant="caption"> · {detail}</AppText>}
           </AppText>
-          <AppText numeric variant="strong">
-            {money(amount)}
-          </AppText>
-        </Row>
+        </AmountRow>
         <SegmentBar
           height={6}
           parts={[

@@ -35,7 +35,7 @@ function Totals({ bill: { payments = [], refunds = [], ...bill } }) {
         <AppText variant="caption" style={{ flexGrow: 1 }}>
           {Number(bill.discountTotal) !== 0 && `After ${money(bill.discountTotal)} of discounts`}
         </AppText>
-        <Row gap="md">
+        <Row wrap gap="md" justify="flex-end" style={{ maxWidth: '100%' }}>
           <AppText variant="strong">Total</AppText>
           <AppText numeric variant="title" testID="bill-total">
             {money(bill.total)}

@@ -23,7 +23,13 @@ export function Lines({ lines }) {
     texts.map(
       (text, column) =>
         (isTable || column === 3) && (
-          <AppText key={column} numeric variant={variant} align="right" style={{ minWidth: widths[column] }}>
+          <AppText
+            key={column}
+            numeric
+            variant={variant}
+            align="right"
+            style={isTable && { minWidth: widths[column] }}
+          >
             {text}
           </AppText>
         ),

@@ -1,7 +1,8 @@
 import { amountText, negated, sum } from '@tillsight/core/money';
 import { scaleLinear } from 'd3-scale';
 import { View } from 'react-native';
-import { AppText, Column, Row } from '../../../../components/atoms';
+import { AppText, Column } from '../../../../components/atoms';
+import { AmountRow } from '../../../../components/molecules';
 import { useTheme } from '../../../../utils/theme';
 import { useRestaurant } from '../context';
 
@@ -38,14 +39,9 @@ export function Waterfall({ report }) {
     const [start, end] = [percent(Math.min(...ends)), percent(Math.max(...ends))];
     return (
       <Column key={label} gap="xs" style={!report.days && { flexGrow: 1 }}>
-        <Row gap="sm">
-          <AppText fill weight="medium">
-            {label}
-          </AppText>
-          <AppText numeric variant="strong">
-            {money(amount)}
-          </AppText>
-        </Row>
+        <AmountRow value={money(amount)}>
+          <AppText weight="medium">{label}</AppText>
+        </AmountRow>
         <View style={[bar, { backgroundColor: theme.page }]}>
           <View
             style={[bar, { marginLeft: `${start}%`, width: `${end - start}%`, backgroundColor: theme[tone] }]}
