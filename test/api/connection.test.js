@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { signUp } from '../support/api.js';
+import { caller, signUp } from '../support/api.js';
 import { assertHas } from '../support/checks.js';
 import { serverForSuite } from '../support/suite.js';
 
@@ -69,4 +69,13 @@ test('each day is held against the till’s closing total', async () => {
     closings: [{ matches: true }],
     doubts: { closingDifference: null },
   });
+});
+
+test('a replaced link code is a doubt until the till uses the new one', async () => {
+  const restaurant = await owner.link();
+  await restaurant.send('heartbeat');
+  const { linkCode } = (await restaurant.call('POST /link-code')).body;
+  assertHas(await restaurant.read('dashboard'), { doubts: { awaitsNewCode: true } });
+  await caller(server.url, linkCode)('POST /events', { type: 'heartbeat' });
+  assertHas(await restaurant.read('dashboard'), { doubts: { awaitsNewCode: false } });
 });

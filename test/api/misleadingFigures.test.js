@@ -82,3 +82,22 @@ test('a method listed with nothing paid doesn’t make a split bill', async () =
   const { read } = await restaurantAfter([['12:00', 'bill_paid', { id: 'a', total: 30, payments }]]);
   assertHas(await read('bills/a'), { paymentMethod: 'card' });
 });
+
+test('a month is not held against one that the records only half cover', async () => {
+  const { read } = await restaurantAfter([
+    ['05-08 12:00', 'bill_paid', { id: 'a', total: 10 }],
+    ['06-02 12:00', 'bill_paid', { id: 'b', total: 10 }],
+  ]);
+  assertHas(await read('revenue?period=month'), { previous: { recordsFrom: '2026-05-08' } });
+  assertHas(await read('revenue?period=week'), { previous: { recordsFrom: undefined } });
+});
+
+test('a day’s cash movements are that day’s, whatever was counted since', async () => {
+  const { readAll } = await restaurantAfter([
+    ['06-10 23:59', 'cash_moved', { amount: 1 }],
+    ['06-11 00:00', 'cash_moved', { amount: 2 }],
+    ['06-11 12:00', 'cash_reported', { amount: 100 }],
+    ['06-12 00:00', 'cash_moved', { amount: 3 }],
+  ]);
+  assertHas(await readAll('cash-movements?date=2026-06-11'), [{ amount: '2.00' }]);
+});

@@ -109,7 +109,8 @@ test('the till asks, the owner approves from the banner over a dialog, and the b
   assert.equal(await asking, 'approved');
   await app.press('Close');
   await app.figureIs('bill-total', '€66.40');
-  await app.sees('You approved the discount', app.part('detail'));
+  await app.sees('You approved the 20% discount', app.part('detail'));
+  await app.button('0 unread alerts in all').waitFor();
 });
 
 test('a setting that fails to save is undone, and a denied permission is explained', async (t) => {
@@ -128,17 +129,29 @@ test('a setting that fails to save is undone, and a denied permission is explain
   await app.page.getByRole('switch', { name: 'Write-offs', checked: true }).waitFor();
 });
 
-test('a second request doesn’t take the first one’s place, and the list shows that both wait', async (t) => {
+test('requests queue in order, leave room for other news, and come back after a reload', async (t) => {
   const restaurant = await newRestaurant(server);
   const app = await openAt(t, restaurant, 'dashboard');
-  for (const percent of [10, 50]) {
+  const bannersAre = (titles) =>
+    eventually(async () =>
+      assert.deepEqual(
+        (await app.part('banner').allTextContents()).map((text) => /\d+%|Bill 7/.exec(text)[0]),
+        titles,
+      ),
+    );
+  for (const percent of [10, 50, 70])
     await restaurant.send('discount_requested', { billId: 'b', percent, answerWithinSeconds: 120 });
-    await app.sees(`${percent}% discount`, app.part('banner'));
-  }
-  assert.match(await app.part('banner').first().textContent(), /10% discount/);
+  await app.sees('1 more request waiting');
+  await restaurant.post(deletion(restaurant, 7));
+  await bannersAre(['10%', '50%', 'Bill 7']);
   await eventually(async () =>
-    assert.equal(await app.part('alert-row').getByText('Needs your answer').count(), 2),
+    assert.equal(await app.part('alert-row').getByText('Needs your answer').count(), 3),
   );
+
+  await app.page.reload();
+  await bannersAre(['10%', '50%']);
+  await app.press('Dismiss');
+  await bannersAre(['10%', '70%']);
 });
 
 test('a note left in focus doesn’t overwrite a newer one from another device', async (t) => {
@@ -150,11 +163,14 @@ test('a note left in focus doesn’t overwrite a newer one from another device',
   const [{ id }] = await restaurant.readAll('alerts');
   await restaurant.call(`PATCH /alerts/${id}`, { note: 'From the phone', read: true });
   await app.sees('Mark unread');
-  await app.field('Your note').blur();
-  assert.equal(await app.field('Your note').inputValue(), 'From the phone');
+  await eventually(async () => assert.equal(await app.field('Your note').inputValue(), 'From the phone'));
+  await app.page.keyboard.type(', and more');
+  await eventually(async () =>
+    assertHas(await restaurant.read(`alerts/${id}`), { note: 'From the phone, and more' }),
+  );
 });
 
-test('a time and a threshold are saved as they are typed', async (t) => {
+test('a time and a threshold are saved as they are typed, and a wrong number puts the old one back', async (t) => {
   const restaurant = await newRestaurant(server);
   await restaurant.call('PATCH /settings', { quietStart: '23:00', quietEnd: '07:00' });
   const app = await openAt(t, restaurant, 'settings');
@@ -163,6 +179,15 @@ test('a time and a threshold are saved as they are typed', async (t) => {
   await eventually(async () =>
     assertHas(await restaurant.read('settings'), { quietEnd: '10:45', discountThresholdPct: 35 }),
   );
+
+  await app.field('Discount threshold').blur();
+  for (const [typed, discountThresholdPct] of [
+    ['15', 15],
+    ['150', 35],
+  ]) {
+    await app.field('Discount threshold').fill(typed);
+    await eventually(async () => assertHas(await restaurant.read('settings'), { discountThresholdPct }));
+  }
 });
 
 test('an alert opens from the restaurant list, with Mark read in view however long its history', async (t) => {

@@ -104,14 +104,19 @@ test('a bar opens its day, and the day exports as CSV', async (t) => {
   );
 });
 
-test('a loss figure opens the entries behind it', async (t) => {
+test('a loss figure opens the entries behind it, which wait for a return but not for a new visit', async (t) => {
   const { measures } = await busy.read('loss-watch');
   const app = await openAt(t, busy, 'alerts');
   await app.press('Loss watch');
   await app.press(/^Write-offs/);
   await eventually(async () => assert.equal(await app.part('loss-entry').count(), measures.writeOffs.count));
-  await app.part('loss-entry').first().click();
-  await app.sees(/in Stock$/, app.part('detail'));
+  for (const leave of [() => app.press('Back'), () => app.page.goBack(), () => app.tab('Alerts')]) {
+    await app.part('loss-entry').first().click();
+    await app.sees(/in Stock$/, app.part('detail'));
+    await leave();
+  }
+  await app.press('Loss watch');
+  await app.press('7 days');
 });
 
 test('a rejected event leads from the Dashboard to Connection, where the link is looked after', async (t) => {

@@ -116,6 +116,7 @@ export async function planTour(server, historyDays) {
     at(grill, `stock?productId=${(await firstAlert('write_off')).refId}`, 'product-detail'),
     at(grill, 'revenue?period=month', 'revenue-month'),
     at(grill, 'profit?period=week', 'profit-week'),
+    at(grill, 'cash?date=2026-06-11', 'cash-past-day'),
     at(grill, 'loss-watch', 'loss-entries', { act: press('Write-offs') }),
     at(grill, 'settings', 'restaurant-details', { act: press('Restaurant details') }),
     { name: 'empty-restaurants', path: 'restaurants', owner: await signUp(server) },

@@ -36,7 +36,7 @@ test('a day starts at its first instant, also where midnight is skipped or repea
     const calendar = calendarOf({ timeZone, dayStartHour: 0 });
     for (let day = 1; day <= 365; day += 1) {
       const date = new Date(Date.UTC(2026, 0, day)).toISOString().slice(0, 10);
-      const start = calendar.startOfDay(date);
+      const start = calendar.boundsOf(date).dayStart.getTime();
       assert.ok(calendar.dayOf(start) === date && calendar.dayOf(start - 1) < date, `${timeZone} ${date}`);
     }
   }

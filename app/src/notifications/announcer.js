@@ -1,19 +1,13 @@
 // Shows each notifying alert once, whether we learn of it from the push channel or from live data.
 import { noticesFor } from '@tillsight/core/notices';
-import { create } from 'zustand';
 import { call } from '../sync/client';
 import { onServerClock } from '../sync/connection';
-import { restaurantPath } from '../sync/sources';
+import { LATEST_ALERTS, restaurantPath } from '../sync/sources';
+import { addBanner, clearBanners, dismissBanner } from './banners';
 import { chime } from './chime';
 import { system } from './system';
 
-const BANNERS_SHOWN = 3;
 const IDS_REMEMBERED = 5000;
-
-export const useBanners = create(() => ({ banners: [] }));
-
-export const dismissBanner = (id) =>
-  useBanners.setState(({ banners }) => ({ banners: banners.filter((banner) => banner.id !== id) }));
 
 /** Where a tap on a notice leads. */
 export const targetOf = ({ restaurantId, alertIds }) => ({
@@ -29,25 +23,20 @@ export function startAnnouncing() {
 
 export function stopAnnouncing() {
   watch = null;
-  useBanners.setState({ banners: [] });
+  clearBanners();
 }
 
-const cameWhileWatching = ({ receivedAt }) => Date.parse(receivedAt) >= onServerClock(watch.startedAt);
+// What arrived before the app was opened is old news, unless a till still waits for the answer.
+const isCurrent = ({ receivedAt, decision, answerBy }) =>
+  Date.parse(receivedAt) >= onServerClock(watch.startedAt) ||
+  (decision === 'pending' && Date.parse(answerBy) > onServerClock());
 
-/** Announces a notice, unless it was announced before or arrived before the app was opened. */
+/** Announces a notice, unless it was announced before or is old news. */
 export async function announce(notice) {
   const ids = [notice.id, ...notice.alertIds];
-  if (!watch || ids.every((id) => watch.announcedIds.has(id)) || !cameWhileWatching(notice)) return;
+  if (!watch || ids.every((id) => watch.announcedIds.has(id)) || !isCurrent(notice)) return;
   watch.announcedIds = new Set([...watch.announcedIds, ...ids].slice(-IDS_REMEMBERED));
-
-  // Requests that await an answer keep their places, so that no other Approve slides under the owner's finger.
-  const isAwaited = ({ decision }) => decision === 'pending';
-  useBanners.setState(({ banners }) => ({
-    banners: [
-      ...[...banners, notice].filter(isAwaited),
-      ...[notice, ...banners].filter((each) => !isAwaited(each)),
-    ].slice(0, BANNERS_SHOWN),
-  }));
+  addBanner(notice);
   if (system.isInFront() || (await system.permission()) !== 'granted') await chime();
   else await system.show(notice, targetOf(notice));
 }
@@ -63,6 +52,22 @@ export async function announceNewAlerts(restaurant, isFirstLook) {
   const reply = await call(`GET ${restaurantPath(id, 'new-alerts')}?afterSeq=${afterSeq}`).catch(() => null);
   if (!reply) current.lastSeqs.set(id, afterSeq);
   if (!reply || current !== watch) return;
-  const isNews = (alert) => !current.announcedIds.has(alert.id) && cameWhileWatching(alert);
+  const isNews = (alert) => !current.announcedIds.has(alert.id) && isCurrent(alert);
   await Promise.all(noticesFor(restaurant, reply.items.filter(isNews).reverse()).map(announce));
+}
+
+/** Announces the requests that were already waiting when the app was opened. */
+export async function announceWaitingRequests(restaurants) {
+  const current = watch;
+  const { items } = await call(`GET ${LATEST_ALERTS.path}`);
+  for (const alert of items.filter(({ decision, mutedBy }) => decision === 'pending' && !mutedBy).reverse()) {
+    const restaurant = restaurants.find(({ id }) => id === alert.restaurantId);
+    if (restaurant && current === watch) await announce(noticesFor(restaurant, [alert])[0]);
+  }
+}
+
+/** An alert that the owner has opened needs no announcing. */
+export function skipAnnouncing({ id }) {
+  watch?.announcedIds.add(id);
+  dismissBanner(id);
 }

@@ -3,7 +3,13 @@ import { useEffect, useRef } from 'react';
 import { useIsOffline } from '../sync/connection';
 import { usePreferences } from '../sync/preferences';
 import { totalUnread, useInbox } from '../sync/useLive';
-import { announce, announceNewAlerts, startAnnouncing, stopAnnouncing } from './announcer';
+import {
+  announce,
+  announceNewAlerts,
+  announceWaitingRequests,
+  startAnnouncing,
+  stopAnnouncing,
+} from './announcer';
 import { system } from './system';
 
 // It only names this installation. It is no secret, since a device is reached only through its own sign-in.
@@ -45,6 +51,7 @@ export function useAnnouncer(pushChannel) {
   useEffect(() => {
     if (!restaurants) return;
     for (const restaurant of restaurants) announceNewAlerts(restaurant, isFirstLook.current);
+    if (isFirstLook.current) announceWaitingRequests(restaurants).catch(ignore);
     isFirstLook.current = false;
     system.setBadge(totalUnread(restaurants)).catch(ignore);
   }, [restaurants, isOffline]);

@@ -1,9 +1,13 @@
 import { dotted } from '@tillsight/core/text';
+import { capitalised } from './reportWording';
 import { durationLabel } from './time';
 
 const PAID = { cash: 'Paid in cash', card: 'Paid by card' };
 
 const by = ({ staffName }) => (staffName ? ` by ${staffName}` : '');
+
+const discount = ({ percent, amount }, money) =>
+  [percent ? `${percent}%` : amount && money(amount), 'discount'].filter(Boolean).join(' ');
 
 const WORDING = {
   bill_opened: (entry) => [
@@ -24,12 +28,12 @@ const WORDING = {
   bill_merged: () => ['muted', 'Merged into another bill'],
   bill_deleted: (entry) => ['danger', `Deleted${by(entry)}`],
   dish_removed: (entry) => ['danger', `${entry.dishName} removed${by(entry)}`],
-  discount_requested: (entry) => [
+  discount_requested: (entry, money) => [
     'warning',
-    `${entry.percent ? `${entry.percent}% discount` : 'Discount'} requested${by(entry)}`,
+    `${capitalised(discount(entry, money))} requested${by(entry)}`,
   ],
-  discount_approved: () => ['good', 'You approved the discount'],
-  discount_declined: () => ['danger', 'You declined the discount'],
+  discount_approved: (entry, money) => ['good', `You approved the ${discount(entry, money)}`],
+  discount_declined: (entry, money) => ['danger', `You declined the ${discount(entry, money)}`],
 };
 
 /** A bill's history in an owner's words, as `{ occurredAt, tone, text, reason }`. */

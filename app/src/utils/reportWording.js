@@ -16,6 +16,8 @@ export function previousName(period, { from, until }) {
 /** "against €3,780.00 last Friday by 20:30" */
 export function comparison(period, previous, figure) {
   if (!hadTrade(previous)) return `No sales ${previousName(period, previous)} to compare with`;
+  if (previous.recordsFrom)
+    return `Records start on ${formatDate(previous.recordsFrom, 'D MMM')}, too late to compare with ${previousName(period, previous)}`;
   const { until } = previous;
   const day =
     until &&
@@ -35,8 +37,12 @@ export const rateLine = ({ measure, count, bills, restCount, restBills }) =>
   `the rest of the team, ${restCount.toLocaleString('en')} in ${restBills.toLocaleString('en')}`;
 
 /** Each reason to doubt today's figures, as a sentence. */
-export const doubtLines = ({ rejected, reusedIds, clockOffMinutes, closingDifference }, money) =>
+export const doubtLines = (
+  { awaitsNewCode, rejected, reusedIds, clockOffMinutes, closingDifference },
+  money,
+) =>
   [
+    awaitsNewCode && 'Nothing arrives until your staff enter the new link code.',
     rejected > 0 && `${counted(rejected, 'message')} from the till couldn’t be read today.`,
     reusedIds > 0 && `${counted(reusedIds, 'message')} from the till looked like a repeat and didn’t count.`,
     clockOffMinutes !== 0 &&

@@ -35,5 +35,5 @@ export function useDraft(save) {
     setDraft(text);
   }
 
-  return { draft, type, flush, discard: () => type(null) };
+  return { draft, type, flush, discard: () => type(null), isSaved: () => unsaved.current === null };
 }

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tillsight/core/limits';
+import { addToDate } from '@tillsight/core/periods';
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
@@ -45,10 +46,11 @@ export const calendarOf = memoize(
     }
 
     const atHour = (date, hour) => instantOfWall(dayjs.utc(date).hour(hour).valueOf());
+    const startOfDay = (date) => new Date(atHour(date, dayStartHour));
 
     return {
       atHour,
-      startOfDay: (date) => atHour(date, dayStartHour),
+      boundsOf: (date) => ({ dayStart: startOfDay(date), dayEnd: startOfDay(addToDate(date, 1)) }),
       dayOf: (instant) => dateOfWall(wallAt(instant) - dayStartHour * HOUR_MS),
       hourOf: (instant) => Math.floor(wallAt(instant) / HOUR_MS) % 24,
       clockTimeOf: (instant) => new Date(wallAt(instant)).toISOString().slice(11, 16),

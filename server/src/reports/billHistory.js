@@ -33,9 +33,9 @@ export async function billHistory(restaurant, billId) {
       { billId },
     ),
     restaurant.select(
-      `SELECT 'bill_refunded' AS type, at, staff_name, reason, amount FROM refunds
+      `SELECT 'bill_refunded' AS type, at, staff_name, reason, amount, NULL AS percent FROM refunds
        WHERE (bill_id, restaurant_id) = ($billId, $restaurantId)
-       UNION ALL SELECT 'discount_' || decision, greatest(decided_at, occurred_at), NULL, NULL, NULL FROM alerts
+       UNION ALL SELECT 'discount_' || decision, greatest(decided_at, occurred_at), NULL, NULL, amount, details->>'percent' FROM alerts
        WHERE (ref_id, restaurant_id) = ($billId, $restaurantId) AND decision IS NOT NULL
        ORDER BY at, amount, staff_name, reason`,
       { billId },
@@ -44,7 +44,11 @@ export async function billHistory(restaurant, billId) {
   ]);
   return [
     ...billSteps(inOrder(events), restaurant.calendar).map((step) => entryOfStep(step, tableNames)),
-    ...others.map((entry) => ({ ...entry, amount: amountText(entry.amount) })),
+    ...others.map((entry) => ({
+      ...entry,
+      amount: amountText(entry.amount),
+      percent: quantityText(entry.percent),
+    })),
   ]
     .sort((a, b) => a.at - b.at)
     .map(({ at, ...entry }) => ({ ...entry, occurredAt: restaurant.calendar.timeText(at) }));

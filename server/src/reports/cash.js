@@ -98,11 +98,13 @@ export async function cashReport(restaurant, { date = restaurant.today }) {
 
 export const movementPage = pageQuery(cursorValue.instant, cursorValue.text);
 
-/** A register's movements since its last report, newest first. */
-export async function listMovements(restaurant, { registerId, withoutSales, limit, cursor }) {
+/** A register's movements on a `date`, or else since its last report, newest first. */
+export async function listMovements(restaurant, { registerId, date, withoutSales, limit, cursor }) {
   const where = allOf(
     "(restaurant_id, kind, record_id) = ($restaurantId, 'register', $registerId) AND type = 'cash_moved'",
-    `at > (SELECT r.at FROM ${LAST_REPORTS} AND s.register_id = $registerId)`,
+    date
+      ? 'at >= $dayStart AND at < $dayEnd'
+      : `at > (SELECT r.at FROM ${LAST_REPORTS} AND s.register_id = $registerId)`,
     withoutSales && "data->>'kind' IS DISTINCT FROM 'sale'",
     cursor && '(at, id) < ($at, $id)',
   );
@@ -110,6 +112,7 @@ export async function listMovements(restaurant, { registerId, withoutSales, limi
     `SELECT id, at, data FROM events WHERE ${where} ORDER BY at DESC, id DESC LIMIT ${limit + 1}`,
     {
       registerId,
+      ...(date && restaurant.calendar.boundsOf(date)),
       at: cursor?.[0],
       id: cursor?.[1],
     },

@@ -34,13 +34,15 @@ export async function doubtsToday(restaurant) {
       `SELECT count(*) FILTER (WHERE kind = 'rejected')::integer AS rejected,
          count(*) FILTER (WHERE kind = 'id_reused')::integer AS reused_ids
        FROM ${OPEN_PROBLEMS} AND at >= $dayStart`,
-      { dayStart: new Date(restaurant.calendar.startOfDay(restaurant.today)) },
+      restaurant.calendar.boundsOf(restaurant.today),
     ),
     readClosings(restaurant, 1),
   ]);
   const closingDifference =
     closing?.date === restaurant.today && !closing.matches ? closing.difference : null;
-  return { ...counts, clockOffMinutes: clockOffMinutes(restaurant), closingDifference };
+  // Replacing the code forgets the till's address, until an event comes on the new one.
+  const awaitsNewCode = Boolean(restaurant.lastEventAt) && restaurant.lastAddress === null;
+  return { ...counts, awaitsNewCode, clockOffMinutes: clockOffMinutes(restaurant), closingDifference };
 }
 
 export async function connectionReport(restaurant) {

@@ -66,6 +66,15 @@ async function figuresAfter(restaurant, date, instant) {
   ];
 }
 
+/** The date of the restaurant's first sale, if that cuts a range of several days short. */
+async function firstSaleWithin(restaurant, { from, to }) {
+  if (from === to) return undefined;
+  const [{ date }] = await restaurant.select(
+    'SELECT min(date) AS date FROM daily_summaries WHERE restaurant_id = $restaurantId AND paid_bills > 0',
+  );
+  return from < date && date <= to ? date : undefined;
+}
+
 const totalOf = (days) => days.reduce((totals, day) => addFigures(totals, day), noFigures());
 
 /**
@@ -75,11 +84,18 @@ const totalOf = (days) => days.reduce((totals, day) => addFigures(totals, day), 
 export async function comparePeriods(restaurant, period, date) {
   const { calendar, now, today } = restaurant;
   const [range, rangeBefore] = [periodAround(period, date), periodBefore(period, date)];
-  const [days, daysBefore] = await Promise.all([
+  const [days, daysBefore, recordsFrom] = await Promise.all([
     readDays(restaurant, range),
     readDays(restaurant, rangeBefore),
+    firstSaleWithin(restaurant, rangeBefore),
   ]);
-  const previous = { ...rangeBefore, days: daysBefore, totals: totalOf(daysBefore), until: null };
+  const previous = {
+    ...rangeBefore,
+    days: daysBefore,
+    totals: totalOf(daysBefore),
+    until: null,
+    recordsFrom,
+  };
 
   const sameDay = addToDate(rangeBefore.from, daysBetween(range.from, today));
   if (range.from <= today && today <= range.to && sameDay <= rangeBefore.to) {
@@ -96,10 +112,11 @@ export async function comparePeriods(restaurant, period, date) {
 }
 
 /** A period from `comparePeriods`, with hours if it is one day long and with days otherwise. */
-export const presentPeriod = ({ from, to, days, totals, until, previous }) => ({
+export const presentPeriod = ({ from, to, days, totals, until, recordsFrom, previous }) => ({
   from,
   to,
   until,
+  recordsFrom,
   ...presentFigures(totals),
   ...(from === to
     ? { hourly: presentHours(days[0].hourly) }

@@ -1,5 +1,4 @@
 import { amountText } from '@tillsight/core/money';
-import { addToDate } from '@tillsight/core/periods';
 import { LONGEST_SHIFT_MS, shiftStatus } from '../ledger/shift.js';
 import { allOf, cursorValue, keysetPage, pageQuery } from './paging.js';
 
@@ -57,8 +56,7 @@ export async function listShifts(restaurant, { status, limit, cursor }) {
        SELECT * FROM shifts WHERE ${allOf('restaurant_id = $restaurantId', shown, cursor && '(start_at, id) < ($startAt, $id)')})
      SELECT * FROM shown ORDER BY start_at DESC, id DESC LIMIT ${limit + 1}`,
     {
-      dayStart: new Date(calendar.startOfDay(today)),
-      dayEnd: new Date(calendar.startOfDay(addToDate(today, 1))),
+      ...calendar.boundsOf(today),
       startAt: cursor?.[0],
       id: cursor?.[1],
     },

@@ -29,12 +29,13 @@ export async function createRestaurant(context, ownerId, fields) {
 }
 
 /** Waits for intake's lock on the restaurant, so that nothing is accepted on the old code after the reply. */
-export async function regenerateLinkCode({ config, db }, { id }) {
+export async function regenerateLinkCode({ config, db, feed }, restaurant) {
   const linkCode = newLinkCode();
   const [changed] = await db.Restaurant.update(
     { linkCodeHash: linkCodeHash(config, linkCode), lastAddress: null },
-    { where: { id } },
+    { where: { id: restaurant.id } },
   );
+  feed.changed(restaurant);
   return orNotFound(changed && { linkCode });
 }
 

@@ -80,9 +80,10 @@ export const reportRoutes = [
   report('cash', 'The registers now, and a day’s counts and cash takings', z.object({ date }), cashReport),
   report(
     'cash-movements',
-    'A register’s movements since its last report',
+    'A register’s movements on a date, or else since its last report',
     z.object({
       registerId: textQuery.default(DEFAULT_REGISTER),
+      date,
       withoutSales: z.stringbool('Give true or false.').optional(),
       ...movementPage,
     }),

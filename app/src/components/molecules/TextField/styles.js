@@ -26,6 +26,7 @@ export const useFieldStyles = themedStyles((theme) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 76, textAlignVertical: 'top' },
+  // A browser's field, unlike a device's, grows with its text only when told to.
+  multiline: { minHeight: 76, fieldSizing: 'content', textAlignVertical: 'top' },
   action: { marginRight: -SPACE.md },
 }));

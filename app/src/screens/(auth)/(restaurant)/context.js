@@ -22,13 +22,15 @@ export function useParams() {
   return [paramsOf(useRoute(), useRestaurant().today), useNavigation().setParams];
 }
 
-/** Opens other screens. A record opens beside its list on a tablet, and as a screen of its own on a phone. */
+/** Opens other screens. A record opens as a screen with a way back, except beside the list that a tablet shows. */
 export function useOpen() {
   const { navigate } = useNavigation();
   const { name } = useRoute();
   const { isPhone } = useLayout();
-  const record = (list, detail, params) =>
-    navigate(isPhone ? detail : list, params, { merge: name === list });
+  function record(list, detail, params) {
+    const isInList = name === list || name === detail;
+    navigate(isInList && !isPhone ? name : detail, params, { merge: isInList });
+  }
   return {
     screen: (screen, params = {}) => navigate(screen, params),
     bill: (billId, date) => record('Bills', 'Bill', { billId, ...(date && { date }) }),

@@ -25,7 +25,7 @@ import { tablesSource } from './Tables/api';
 
 /**
  * A restaurant's screens. One with an `icon` is on the rail, and with `onPhone` in a phone's tabs too. Any other
- * is `under` one of those. One that `isRecord` is a list's detail, as a phone shows it.
+ * is `under` one of those. One that `isRecord` is a list's detail, on a phone or reached from elsewhere.
  * `source` is read ahead, for offline use. `isDated` adds the date stepper. `detail` is the param of an open record.
  */
 export const SCREENS = {
@@ -60,7 +60,7 @@ export const SCREENS = {
   Cash: { component: CashScreen, source: cashSource, under: 'Dashboard', isDated: true },
   LossWatch: { component: LossWatchScreen, source: lossWatchSource, under: 'Alerts', title: 'Loss watch' },
   Connection: { component: ConnectionScreen, source: connectionSource, under: 'Settings' },
-  Bill: { component: BillsScreen, under: 'Bills', isRecord: true },
+  Bill: { component: BillsScreen, under: 'Bills', isRecord: true, isDated: true },
   Product: { component: StockScreen, under: 'Stock', isRecord: true },
   Alert: { component: AlertsScreen, under: 'Alerts', isRecord: true },
 };

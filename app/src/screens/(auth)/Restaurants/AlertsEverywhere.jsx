@@ -29,9 +29,14 @@ export function AlertsEverywhere({ restaurants }) {
   return (
     <DetailPane>
       <Row gap="md">
-        <AppText fill isHeading variant="heading">
-          Latest alerts
-        </AppText>
+        <Column fill>
+          <AppText isHeading variant="heading">
+            Latest alerts
+          </AppText>
+          {restaurants.some(({ utcOffset }) => utcOffset !== restaurants[0].utcOffset) && (
+            <AppText variant="caption">Newest first, each in its restaurant’s time</AppText>
+          )}
+        </Column>
         {unread > 0 && <Pill tone="danger" label={`${unread} unread`} />}
       </Row>
       <Loadable query={useLive(LATEST_ALERTS)} skeleton={<SkeletonRows />}>

@@ -11,13 +11,14 @@ import { RestaurantCard } from './RestaurantCard';
 
 // Each currency is added up by itself.
 function takingsLine(restaurants, isPhone) {
-  if (restaurants.length === 0) return undefined;
+  const trading = restaurants.filter(({ status }) => status !== 'waiting');
+  if (trading.length === 0) return undefined;
   const totalIn = (code) =>
     formatMoney(
       sum(restaurants.filter(({ currency }) => currency === code).map(({ revenueToday }) => revenueToday)),
       code,
     );
-  const currencies = [...new Set(restaurants.map(({ currency }) => currency))];
+  const currencies = [...new Set(trading.map(({ currency }) => currency))];
   if (currencies.length > (isPhone ? 1 : 2))
     return `${restaurants.length} restaurants in ${currencies.length} currencies`;
   return `${currencies.map(totalIn).join(' and ')} today${restaurants.length > 1 && !isPhone ? ` across ${counted(restaurants.length, 'restaurant')}` : ''}`;

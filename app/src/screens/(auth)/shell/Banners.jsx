@@ -1,10 +1,11 @@
 import { formatMoney } from '@tillsight/core/money';
-import { dotted } from '@tillsight/core/text';
+import { counted, dotted } from '@tillsight/core/text';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, Card, Column, IconButton, IconTile, Row, Touchable } from '../../../components/atoms';
-import { dismissBanner, targetOf, useBanners } from '../../../notifications/announcer';
+import { AppText, Card, Column, IconButton, IconTile, Pill, Row, Touchable } from '../../../components/atoms';
+import { targetOf } from '../../../notifications/announcer';
+import { dismissBanner, useBanners } from '../../../notifications/banners';
 import { useInbox, useLiveAnywhere } from '../../../sync/useLive';
 import { ALERT_KINDS, billName } from '../../../utils/kinds';
 import { useSettled } from '../../../utils/useSettled';
@@ -77,12 +78,13 @@ function Banner({ notice, place }) {
 }
 
 export function Banners() {
-  const [styles, { top }] = [useStyles(), useSafeAreaInsets()];
+  const [styles, { top }, { shown, queued }] = [useStyles(), useSafeAreaInsets(), useBanners()];
   return (
     <View style={[styles.stack, { top }]}>
-      {useBanners(({ banners }) => banners).map((notice, place) => (
+      {shown.map((notice, place) => (
         <Banner key={notice.id} notice={notice} place={place} />
       ))}
+      {queued > 0 && <Pill tone="warning" icon="time" label={`${counted(queued, 'more request')} waiting`} />}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { AppText, Button, Column, Row } from '../../../components/atoms';
 import { Notice } from '../../../components/molecules';
 import { refresh } from '../../../sync/refresh';
+import { markRead } from '../../../sync/changeQueue';
 import { call } from '../../../sync/client';
 import { useIsOffline, useNow } from '../../../sync/connection';
 import { restaurantPath } from '../../../sync/sources';
@@ -16,11 +17,12 @@ const OUTCOMES = {
 export function DecisionButtons({ alert, isHeld }) {
   const secondsLeft = Math.ceil((Date.parse(alert.answerBy) - useNow(1000)) / 1000);
   const isOffline = useIsOffline();
-  const answer = useAction((decision) =>
-    call(`PUT ${restaurantPath(alert.restaurantId, 'alerts', alert.id, 'decision')}`, { decision }).finally(
-      () => refresh(alert.restaurantId),
-    ),
-  );
+  const answer = useAction(async (decision) => {
+    const path = restaurantPath(alert.restaurantId, 'alerts', alert.id, 'decision');
+    const answered = await call(`PUT ${path}`, { decision }).finally(() => refresh(alert.restaurantId));
+    if (!answered.read) markRead(answered);
+    return answered;
+  });
   const outcome =
     OUTCOMES[answer.result?.decision ?? alert.decision] ?? (secondsLeft <= 0 && OUTCOMES.expired);
   if (outcome) return <Notice {...outcome} />;

@@ -9,7 +9,7 @@ import {
   SkeletonRows,
   Timeline,
 } from '../../../../components/molecules';
-import { dismissBanner } from '../../../../notifications/announcer';
+import { skipAnnouncing } from '../../../../notifications/announcer';
 import { markRead, noteOpened } from '../../../../sync/changeQueue';
 import { useLive } from '../../../../sync/useLive';
 import { ALERT_KINDS } from '../../../../utils/kinds';
@@ -43,7 +43,7 @@ function Detail({ alert, wasChosen }) {
 
   // An alert that the owner chose to open needs no banner, and no mail.
   const noteSeen = useEffectEvent(() => {
-    dismissBanner(alert.id);
+    skipAnnouncing(alert);
     if (!alert.read && !alert.mutedBy) noteOpened(alert);
   });
   useEffect(() => void (wasChosen && noteSeen()), [wasChosen]);

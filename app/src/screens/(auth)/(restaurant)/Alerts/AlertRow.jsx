@@ -6,6 +6,13 @@ import { ALERT_KINDS } from '../../../../utils/kinds';
 import { useTheme } from '../../../../utils/theme';
 import { useOpen, useRestaurant } from '../context';
 
+const DECISIONS = {
+  pending: 'Needs your answer',
+  approved: 'Approved',
+  declined: 'Declined',
+  expired: 'Not answered',
+};
+
 const dot = { width: 9, height: 9, borderRadius: 5 };
 
 /** An alert wherever it is listed. A press opens it. `place` names its restaurant among others'. */
@@ -20,7 +27,7 @@ export function AlertRow({ alert, place, isCard, ...props }) {
       titleTone={alert.decision === 'pending' ? 'warning' : undefined}
       weight={alert.read ? 'medium' : 'bold'}
       subtitle={dotted(
-        alert.decision === 'pending' && 'Needs your answer',
+        DECISIONS[alert.decision],
         alert.isWaiting && 'Waiting to send',
         place,
         alertSummary(alert),

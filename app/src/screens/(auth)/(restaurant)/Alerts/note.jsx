@@ -1,6 +1,6 @@
 import { MAX_NOTE_LENGTH } from '@tillsight/core/limits';
 import { characterCount, cutText } from '@tillsight/core/text';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppText, Button } from '../../../../components/atoms';
 import { ConfirmDialog, TextField } from '../../../../components/molecules';
 import { saveNote } from '../../../../sync/changeQueue';
@@ -9,14 +9,20 @@ import { useDialog } from '../../../../utils/useDialog';
 import { useDraft } from '../../../../utils/useDraft';
 import { useRestaurant } from '../context';
 
+const noteOf = (typed) => (typed.trim() ? cutText(typed, MAX_NOTE_LENGTH) : null);
+
 /** The owner's note. It saves itself after a pause in typing, and on leaving. */
 export function useNote(alert) {
   const [ownerId] = useState(useOwnerId());
-  const { draft, type, flush, discard } = useDraft((typed) =>
-    saveNote(ownerId, alert, typed.trim() ? cutText(typed, MAX_NOTE_LENGTH) : null),
+  const { draft, type, flush, discard, isSaved } = useDraft((typed) =>
+    saveNote(ownerId, alert, noteOf(typed)),
   );
   const text = draft ?? alert.note ?? '';
   const over = characterCount(text) - MAX_NOTE_LENGTH;
+
+  // A field that is idle takes what another device wrote, or the next key would write over it.
+  const follow = useEffectEvent(() => isSaved() && alert.note !== noteOf(text) && discard());
+  useEffect(() => void follow(), [alert.note]);
 
   function finishTyping() {
     flush();

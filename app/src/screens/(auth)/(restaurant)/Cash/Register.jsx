@@ -1,9 +1,10 @@
 import { registerName } from '@tillsight/core/figureWording';
 import { dotted } from '@tillsight/core/text';
 import { useState } from 'react';
-import { AppText } from '../../../../components/atoms';
+import { AppText, Chip } from '../../../../components/atoms';
 import { Choices, Facts, ListRow, PagedRows, Panel } from '../../../../components/molecules';
 import { useLiveList } from '../../../../sync/useLive';
+import { dayLabel } from '../../../../utils/time';
 import { useRestaurant } from '../context';
 import { movementsSource } from './api';
 
@@ -16,20 +17,29 @@ const KINDS = {
   safe_drop: 'Taken to the safe',
   other: 'Other movement',
 };
-const FILTERS = [
-  [false, 'All movements'],
-  [true, 'Without sales'],
+const SPANS = [
+  [false, 'Since then'],
+  [true, 'All day'],
 ];
 
-function Movements({ registerId, signed }) {
+function Movements({ registerId, pastDate, signed }) {
   const restaurant = useRestaurant();
   const [withoutSales, setWithoutSales] = useState(false);
+  const [isWholeDay, setIsWholeDay] = useState(false);
+  const date = pastDate ?? (isWholeDay ? restaurant.today : undefined);
   return (
     <>
-      <Choices options={FILTERS} value={withoutSales} onChange={setWithoutSales} />
+      <Choices options={pastDate ? [] : SPANS} value={isWholeDay} onChange={setIsWholeDay}>
+        <Chip
+          label="Without sales"
+          isActive={withoutSales}
+          aria-pressed={withoutSales}
+          onPress={() => setWithoutSales(!withoutSales)}
+        />
+      </Choices>
       <PagedRows
-        query={useLiveList(movementsSource(restaurant, { registerId, withoutSales }))}
-        empty="None since the last report."
+        query={useLiveList(movementsSource(restaurant, { registerId, date, withoutSales }))}
+        empty={date ? 'None on this day.' : 'None since the last report.'}
       >
         {({ id, kind, amount, staffName, reason, occurredAt }) => (
           <ListRow
@@ -47,9 +57,9 @@ function Movements({ registerId, signed }) {
   );
 }
 
-/** A register's balance, as its last report plus each movement since. */
-export function Register({ register: { id, amount, movedSince, lastReport } }) {
-  const { money, time, sent } = useRestaurant();
+/** A register's balance, as its last report plus each movement since. For a past day, that day's movements. */
+export function Register({ register: { id, amount, movedSince, lastReport }, pastDate }) {
+  const { money, time, sent, today } = useRestaurant();
   const signed = (value) => `${value > 0 ? '+' : ''}${money(value)}`;
   const facts = {
     [`${lastReport.counted ? 'Counted' : 'Reported'} at ${time(lastReport.occurredAt)}`]: money(
@@ -59,10 +69,15 @@ export function Register({ register: { id, amount, movedSince, lastReport } }) {
     'Balance now': money(amount),
   };
   return (
-    <Panel grow title={registerName(id)} gap="md">
-      <Facts facts={facts} />
+    <Panel
+      grow
+      title={registerName(id)}
+      caption={pastDate && `Movements, ${dayLabel(pastDate, today)}`}
+      gap="md"
+    >
+      {!pastDate && <Facts facts={facts} />}
       {sent.cashMovements ? (
-        <Movements registerId={id} signed={signed} />
+        <Movements registerId={id} pastDate={pastDate} signed={signed} />
       ) : (
         <AppText tone="muted">Your till reports balances, but not the movements between them.</AppText>
       )}

@@ -71,7 +71,7 @@ function Day({
           onPress={() => open.screen('Revenue', { date })}
         />
       </Grid>
-      <Panel grow title="Counts" caption={dayLabel(date, today)}>
+      <Panel title="Counts" caption={dayLabel(date, today)}>
         {counts.map((count) => (
           <Count key={count.id} count={count} />
         ))}
@@ -109,7 +109,9 @@ export function CashScreen() {
             left={<Day report={report} />}
             right={
               report.registers.length
-                ? report.registers.map((register) => <Register key={register.id} register={register} />)
+                ? report.registers.map((register) => (
+                    <Register key={register.id} register={register} pastDate={date} />
+                  ))
                 : noRegisters
             }
           />

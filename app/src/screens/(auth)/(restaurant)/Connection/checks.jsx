@@ -35,7 +35,7 @@ export const KindsSent = ({ sent }) => (
 export function Closings({ closings }) {
   const [{ money, today }, open] = [useRestaurant(), useOpen()];
   return (
-    <Panel grow title="Against the till’s closing totals">
+    <Panel title="Against the till’s closing totals">
       {closings.map(({ date, revenue, tillRevenue, difference, matches }) => (
         <ListRow
           key={date}

@@ -3,9 +3,8 @@ import { counted, dotted } from '@tillsight/core/text';
 import { ListRow } from '../../../../components/molecules';
 import { LOSS_KINDS } from '../../../../utils/kinds';
 import { useLayout } from '../../../../utils/layout';
-import { useDialog } from '../../../../utils/useDialog';
 import { useRestaurant } from '../context';
-import { EntriesDialog } from './EntriesDialog';
+import { useEntriesDialog } from './EntriesDialog';
 
 /** "1.2%", or nothing in a period with no revenue. */
 export function shareOfRevenue(amount, { revenue }) {
@@ -17,7 +16,7 @@ export function shareOfRevenue(amount, { revenue }) {
 /** A measure's row, which opens the entries behind it. */
 export function EntriesRow({ measure, range, waiter, ...row }) {
   const { icon, tone, label } = LOSS_KINDS[measure];
-  const [dialog, openEntries] = useDialog(EntriesDialog, { measure, range, waiter });
+  const [dialog, openEntries] = useEntriesDialog({ measure, range, waiter });
   return (
     <>
       <ListRow icon={icon} tone={tone} title={label} onPress={openEntries} {...row} />

@@ -4,9 +4,8 @@ import { Button, Card } from '../../../../components/atoms';
 import { Columns, Facts, Panel, ShareList } from '../../../../components/molecules';
 import { PAYMENT_METHODS } from '../../../../utils/kinds';
 import { useLayout } from '../../../../utils/layout';
-import { useDialog } from '../../../../utils/useDialog';
 import { useOpen, useRestaurant } from '../context';
-import { EntriesDialog } from '../LossWatch/EntriesDialog';
+import { useEntriesDialog } from '../LossWatch/EntriesDialog';
 import { DayChart, Headline, HourChart } from '../reports/parts';
 import { PeriodReport } from '../reports/PeriodReport';
 import { revenueSource } from './api';
@@ -46,7 +45,7 @@ const Shares = ({ title, grow, empty = NO_SALES, rows }) => (
 );
 
 function Revenue({ report }) {
-  const [refundsDialog, openRefunds] = useDialog(EntriesDialog, { measure: 'refunds', range: report });
+  const [refundsDialog, openRefunds] = useEntriesDialog({ measure: 'refunds', range: report });
   // With this row, both breakdowns add up to the revenue.
   const refunds =
     Number(report.refunds) === 0

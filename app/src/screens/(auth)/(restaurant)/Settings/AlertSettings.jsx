@@ -1,5 +1,5 @@
 import { discountThresholdField, writeOffThresholdField } from '@tillsight/core/fields';
-import { Fragment } from 'react';
+import { Fragment, useState } from 'react';
 import { AppText, Column, Row } from '../../../../components/atoms';
 import { Panel, TimeField } from '../../../../components/molecules';
 import { useIsOffline } from '../../../../sync/connection';
@@ -51,8 +51,12 @@ export function AlertTypes({ settings, save }) {
 export function QuietHours({ settings: { quietStart, quietEnd }, save }) {
   const [restaurant, isOffline] = [useRestaurant(), useIsOffline()];
   const isOn = Boolean(quietStart && quietEnd);
-  const toggle = (wanted) =>
-    save(wanted ? { quietStart: '23:00', quietEnd: '07:00' } : { quietStart: null, quietEnd: null });
+  const [lastHours, setLastHours] = useState({ quietStart: '23:00', quietEnd: '07:00' });
+
+  function toggle(wanted) {
+    if (!wanted) setLastHours({ quietStart, quietEnd });
+    save(wanted ? lastHours : { quietStart: null, quietEnd: null });
+  }
 
   function zoneNote() {
     if (quietStart === quietEnd) return 'The start and end are the same, so no time is quiet.';

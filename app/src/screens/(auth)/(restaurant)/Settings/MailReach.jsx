@@ -15,8 +15,8 @@ const SUMMARY_HOURS = Array.from({ length: 24 }, (_, hour) => ({
 function whatReaches({ mail, push }) {
   const notifications = push
     ? 'Notifications may wait until Tillsight is running again.'
-    : 'Notifications need Tillsight to be running.';
-  return `${notifications} ${mail ? 'Mail reaches you either way.' : 'This server sends no mail, so alerts wait in the list.'}`;
+    : 'Notifications stop until Tillsight is running again.';
+  return `${notifications} ${mail ? 'Until then, only mail can reach you.' : 'This server sends no mail, so alerts wait in the list.'}`;
 }
 
 export function MailReach({ settings, save }) {

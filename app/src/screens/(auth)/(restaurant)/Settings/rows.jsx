@@ -17,14 +17,17 @@ export const UnderRow = ({ children }) => (
   </Column>
 );
 
-/** A number that is checked by `rule`, and saved as it is typed. */
+/** A number that is checked by `rule`, and saved as it is typed. If it turns out wrong, the old one is put back. */
 export function NumberSetting({ value, rule, onChange, ...field }) {
   const [error, setError] = useState(null);
+  const [valueBefore, setValueBefore] = useState(value);
   const { draft, type, flush, discard } = useDraft((typed) => {
     const result = rule.safeParse(typed);
     setError(result.error?.issues[0].message);
     if (result.success) onChange(result.data);
+    else if (value !== valueBefore) onChange(valueBefore);
   });
+  if (draft === null && value !== valueBefore) setValueBefore(value);
 
   function finish() {
     flush();

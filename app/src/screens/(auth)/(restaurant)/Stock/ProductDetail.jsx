@@ -44,11 +44,13 @@ function WriteOffs({ product: { id, unit, writeOffs } }) {
   );
 }
 
-export function ProductDetail({ productId }) {
+/** `listed` is the product as its list has it, which shows at once and also offline. */
+export function ProductDetail({ productId, listed }) {
   const restaurant = useRestaurant();
   const { money, time } = restaurant;
+  const query = useLive(productSource(restaurant, productId));
   return (
-    <Loadable query={useLive(productSource(restaurant, productId))} skeleton={<SkeletonRows count={3} />}>
+    <Loadable query={listed && !query.data ? { data: listed } : query} skeleton={<SkeletonRows count={3} />}>
       {(product) => (
         <>
           <Row gap="md">
@@ -73,7 +75,9 @@ export function ProductDetail({ productId }) {
               'Last reported': product.reportedAt && time(product.reportedAt),
             }}
           />
-          <WriteOffs product={product} />
+          <Loadable query={query} skeleton={<SkeletonRows count={2} />}>
+            {() => <WriteOffs product={product} />}
+          </Loadable>
         </>
       )}
     </Loadable>

@@ -87,7 +87,7 @@ export function StockScreen() {
       detail={
         shownId && (
           <DetailPane key={shownId}>
-            <ProductDetail productId={shownId} />
+            <ProductDetail productId={shownId} listed={query.data?.items.find(({ id }) => id === shownId)} />
           </DetailPane>
         )
       }

@@ -27,7 +27,7 @@ export function Headline({ name, title, report, details, unknown, onPress }) {
         tone={report[name] < 0 ? 'danger' : undefined}
         value={unknown ? UNKNOWN_FIGURE : money(report[name])}
       >
-        <TrendPill now={report[name]} before={previous[name]} />
+        {!previous.recordsFrom && <TrendPill now={report[name]} before={previous[name]} />}
       </Figure>
       <AppText variant="caption">
         {unknown ?? dotted(comparison(period, previous, money(previous[name])), details)}

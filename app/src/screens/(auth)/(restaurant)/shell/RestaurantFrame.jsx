@@ -42,7 +42,7 @@ export function RestaurantFrame({ state, descriptors, children }) {
     screen: options.icon && route.name,
     onHome: goHome,
   });
-  const stepper = options.isDated && !closeDetail && (
+  const stepper = options.isDated && !closeDetail && !(isPhone && options.isRecord) && (
     <DateStepper
       date={paramsOf(route, today).date}
       today={today}
