@@ -93,6 +93,13 @@ export async function planTour(server, historyDays) {
   const firstAlert = async (type) => (await grill.read(`alerts?type=${type}`)).items[0];
   const press = (name) => (page) => page.getByRole('button', { name }).click();
   const reply = (answer) => (page) => page.route(`${server.url}${grill.path}/dashboard`, answer);
+  const request = awkward.event('discount_requested', {
+    billId: 'b',
+    percent: 25,
+    staffName: 'Ines',
+    reason: 'Long wait',
+    answerWithinSeconds: 120,
+  });
   const { owner } = grill;
   return [
     { name: 'sign-in', path: 'sign-in', act: press(/^Sign in$/) },
@@ -141,13 +148,7 @@ export async function planTour(server, historyDays) {
     }),
     at(awkward, 'tables', 'state-banner', {
       async act(page) {
-        await awkward.send('discount_requested', {
-          billId: 'b',
-          percent: 25,
-          staffName: 'Ines',
-          reason: 'Long wait',
-          answerWithinSeconds: 120,
-        });
+        await awkward.post(request);
         await page.getByText('stands at').waitFor();
       },
     }),

@@ -30,7 +30,10 @@ export const dayBars = ({ period, days, previous }, figure, today, openDay) =>
     label: formatDate(day.date, period === 'week' ? 'ddd' : 'D'),
     name: formatDate(day.date, 'ddd D MMM'),
     value: day[figure],
-    previous: hadTrade(previous) ? previous.days[index]?.[figure] : undefined,
+    previous:
+      hadTrade(previous) && !(previous.days[index]?.date < previous.recordsFrom)
+        ? previous.days[index]?.[figure]
+        : undefined,
     isCurrent: day.date === today,
     onOpen: day.date <= today ? () => openDay(day.date) : undefined,
   }));

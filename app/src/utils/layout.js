@@ -9,6 +9,8 @@ export function useLayout() {
   const room = width / fontScale;
   const isPhone = room < 700;
   return {
+    width,
+    height,
     isPhone,
     isShort: height / fontScale < 560,
     isWide: room >= 1000,

@@ -41,6 +41,7 @@ export function Loadable({ query, skeleton = reportSkeleton, children }) {
       <Column
         role="progressbar"
         aria-label="Loading"
+        gap="md"
         style={{ flexGrow: 1, flexShrink: 1, overflow: 'hidden' }}
       >
         {skeleton}

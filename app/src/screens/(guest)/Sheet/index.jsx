@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Card, Logo } from '../../../components/atoms';
 import { FormField } from '../../../components/molecules';
@@ -26,7 +26,7 @@ export const EmailField = (props) => (
 /** The hero, with the sheet that overlaps it. */
 export function Sheet({ title, children }) {
   const { top, bottom } = useSafeAreaInsets();
-  const [{ isPhone, fontScale }, { height }] = [useLayout(), useWindowDimensions()];
+  const { isPhone, fontScale, height } = useLayout();
   return (
     <ScrollView
       role="main"

@@ -69,12 +69,7 @@ export function Register({ register: { id, amount, movedSince, lastReport }, pas
     'Balance now': money(amount),
   };
   return (
-    <Panel
-      grow
-      title={registerName(id)}
-      caption={pastDate && `Movements, ${dayLabel(pastDate, today)}`}
-      gap="md"
-    >
+    <Panel grow title={registerName(id)} caption={pastDate && dayLabel(pastDate, today)} gap="md">
       {!pastDate && <Facts facts={facts} />}
       {sent.cashMovements ? (
         <Movements registerId={id} pastDate={pastDate} signed={signed} />
