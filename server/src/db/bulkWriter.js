@@ -1,6 +1,7 @@
 // Set-based writes: any number of rows, for any number of tables, in one statement.
 // A model call per row is over ten times slower.
 import memoize from 'lodash-es/memoize.js';
+import { prepared } from './preparingPg.js';
 
 const list = (items, write, separator = ', ') => items.map(write).join(separator);
 
@@ -90,7 +91,7 @@ export function createBulkWriter(db, transaction) {
       for (const [{ name }, rows] of writes)
         Object.assign(bind, { [name]: `[${rows}]`, [`${name}Count`]: rows.length });
       const sql = `WITH ${list(writes, ([write]) => `${write.name} AS (${write.sql(db)})`)} SELECT`;
-      await db.sequelize.query(sql, { bind, transaction });
+      await db.sequelize.query(prepared(sql), { bind, transaction });
     },
   };
 }

@@ -1,3 +1,4 @@
+import { prepared } from '../db/preparingPg.js';
 import { badLinkCode } from '../errors.js';
 import { calendarOf } from '../ledger/calendar.js';
 import { fileEvents } from './filing/fileEvents.js';
@@ -7,9 +8,9 @@ import { sortOut } from './sortOut.js';
 
 async function lockRestaurants(db, transaction, ids, waitForLocks) {
   const rows = await db.select(
-    `SELECT r.id, owner_id, time_zone, day_start_hour, link_code_hash, last_address, last_event_at, sent_types,
+    prepared(`SELECT r.id, owner_id, time_zone, day_start_hour, link_code_hash, last_address, last_event_at, sent_types,
        till_clock, unread_alerts, last_alert_seq, silence_due_at
-     FROM restaurants r WHERE id = ANY($ids::uuid[]) ORDER BY id FOR NO KEY UPDATE ${waitForLocks ? '' : 'SKIP LOCKED'}`,
+     FROM restaurants r WHERE id = ANY($ids::uuid[]) ORDER BY id FOR NO KEY UPDATE ${waitForLocks ? '' : 'SKIP LOCKED'}`),
     { ids },
     transaction,
   );

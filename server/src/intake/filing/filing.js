@@ -1,4 +1,5 @@
 import { createBulkWriter } from '../../db/bulkWriter.js';
+import { prepared } from '../../db/preparingPg.js';
 import { createDayChanges } from './days.js';
 
 export const keyOf = (restaurant, id) => `${restaurant.id} ${id}`;
@@ -7,7 +8,7 @@ const instantsOf = (keys, field) => keys.map((key) => (key[field] == null ? null
 
 /** What the filers of one transaction share: reads, pending writes, day changes and alerts. */
 export function startFiling({ db, clock, pushChannel, mailer }, transaction, { isRefiling = false } = {}) {
-  const select = (sql, bind) => db.select(sql, bind, transaction);
+  const select = (sql, bind) => db.select(prepared(sql), bind, transaction);
 
   /**
    * Runs `sql` once for each key `{ restaurant, id, since?, until? }`, in one round trip, and gives each key's rows.
