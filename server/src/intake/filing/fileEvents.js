@@ -1,6 +1,5 @@
 import chunk from 'lodash-es/chunk.js';
 import { insertInto, updateIn } from '../../db/bulkWriter.js';
-import { inSlices } from '../inSlices.js';
 import { fileAlerts } from './alerts.js';
 import { fileBills } from './bills.js';
 import { fileRegisters } from './cash.js';
@@ -11,8 +10,8 @@ import { fileRefunds } from './refunds.js';
 import { fileProducts, raiseWriteOffAlerts } from './stock.js';
 import { fileTables } from './tables.js';
 
-// One late cost price can reprice a year of bills.
-const BILLS_IN_MEMORY = 1000;
+// One late cost price can reprice a year of bills, and other requests wait while a large statement is encoded.
+const WRITTEN_AT_ONCE = 64;
 
 const ADD_EVENT = insertInto('Event');
 const SAVE_RESTAURANT = updateIn('Restaurant', [
@@ -24,6 +23,11 @@ const SAVE_RESTAURANT = updateIn('Restaurant', [
   'unreadAlerts',
   'lastAlertSeq',
 ]);
+
+function rowOf({ restaurant, id, type, occurredAt, at, sequence, data }) {
+  const [kind, recordId] = recordOf({ type, data });
+  return { restaurantId: restaurant.id, id, type, kind, recordId, occurredAt, at, sequence, data };
+}
 
 /**
  * Stores new events of locked restaurants, and works out again every record that they touch.
@@ -39,7 +43,7 @@ export async function fileEvents(filing, events) {
   touchNamedTables(records, events);
   await touchRepricedBills(filing, records, events);
 
-  for (const bills of chunk(records.ofKind('bill'), BILLS_IN_MEMORY)) {
+  for (const bills of chunk(records.ofKind('bill'), WRITTEN_AT_ONCE)) {
     await filing.flush();
     await touchRefundsOf(filing, records, await fileBills(filing, bills, events));
   }
@@ -55,19 +59,9 @@ export async function fileEvents(filing, events) {
 
   filing.days.writeTo(filing);
   for (const restaurant of filing.touched) filing.add(SAVE_RESTAURANT, restaurant);
-  await inSlices(events, ({ restaurant, id, type, occurredAt, at, sequence, data }) => {
-    const [kind, recordId] = recordOf({ type, data });
-    filing.add(ADD_EVENT, {
-      restaurantId: restaurant.id,
-      id,
-      type,
-      kind,
-      recordId,
-      occurredAt,
-      at,
-      sequence,
-      data,
-    });
-  });
+  for (const part of chunk(events, WRITTEN_AT_ONCE)) {
+    for (const event of part) filing.add(ADD_EVENT, rowOf(event));
+    await filing.flush();
+  }
   await filing.flush();
 }
