@@ -150,6 +150,7 @@ export async function planTour(server, historyDays) {
       async act(page) {
         await awkward.post(request);
         await page.getByText('stands at').waitFor();
+        await page.getByRole('button', { name: 'Approve', disabled: false }).waitFor();
       },
     }),
   ];

@@ -18,6 +18,7 @@ function flagsOf(step, index, payments) {
 /** The facts of each alert on a bill, as `{ event, amount, details, billTotal }`. */
 export function billAlerts(steps) {
   const bill = finalBill(steps);
+  const countedIn = countedElsewhere(steps);
   const numbered = steps.map((step, index) => ({ step, index }));
   const payments = numbered.filter(({ step }) => step.event.type === 'bill_paid');
   return numbered
@@ -34,7 +35,7 @@ export function billAlerts(steps) {
           tableId: after?.tableId ?? bill?.tableId,
           waiterName: after?.waiterName ?? bill?.waiterName,
           flags: flagsOf(step, index, payments),
-          countedIn: countedElsewhere(steps, index),
+          countedIn: countedIn[index],
           reason,
           percent,
           dishName,

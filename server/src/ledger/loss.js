@@ -6,34 +6,38 @@ const lowersTotal = ({ before, after }) => before !== null && decimal(after.tota
 
 const endsBill = ({ before, after }) => after?.status === 'deleted' && before?.status !== 'deleted';
 
-const wasMerged = (steps) => steps.findLast(endsBill)?.event.type === 'bill_merged';
-
-function removalCountedIn(steps, index) {
-  const { event, before } = steps[index];
-  const { lineId, amount } = event.data;
-  if (!before) return undefined;
-  const isSameRemoval = ({ event: { type, data } }) =>
-    type === 'dish_removed' &&
-    data.lineId === lineId &&
-    Number(data.qtyLeft ?? 0) === Number(event.data.qtyLeft ?? 0);
-  if (lineId && !lowersTotal(steps[index]) && steps.slice(0, index).some(isSameRemoval)) return 'removal';
-
-  const isInTotalUpTo = (last) =>
+/** Gives a test of whether the dish removed at an index is still in the bill's total at step `last`. */
+function staysInTotal(steps, last) {
+  const lastStated = steps.slice(0, last + 1).findLastIndex(({ event }) => statedTotal(event) != null);
+  return (index) =>
+    index > lastStated &&
     !lowersTotal(steps[index - 1]) &&
-    decimal(steps[last].after.total).gte(amount ?? 0) &&
-    steps.slice(index, last + 1).every((step) => statedTotal(step.event) == null);
-  const { status, mergedIntoId } = finalBill(steps);
-  if (status === 'deleted' && !mergedIntoId && !wasMerged(steps))
-    return isInTotalUpTo(steps.findLastIndex(endsBill)) ? 'deletion' : undefined;
-  return before.status === 'paid' && isInTotalUpTo(steps.length - 1) ? 'any_refund' : undefined;
+    decimal(steps[last].after.total).gte(steps[index].event.data.amount ?? 0);
 }
 
 /**
- * Where else the money of a step's alert is: in an earlier `removal` of the same line, in the bill's `deletion`,
- * in `any_refund` of the bill, or on another bill after a `merge`. Otherwise the loss is the alert's own.
+ * For each of a bill's steps, where else the money of its alert is: in an earlier `removal` of the same line, in the
+ * bill's `deletion`, in `any_refund` of the bill, or on another bill after a `merge`. Otherwise the loss is its own.
  */
-export function countedElsewhere(steps, index) {
-  const { type } = steps[index].event;
-  if (type === 'dish_removed') return removalCountedIn(steps, index);
-  return type === 'bill_deleted' && wasMerged(steps.slice(0, index + 1)) ? 'merge' : undefined;
+export function countedElsewhere(steps) {
+  const { status, mergedIntoId } = finalBill(steps) ?? {};
+  const ending = steps.findLastIndex(endsBill);
+  const isDeleted = status === 'deleted' && !mergedIntoId && steps[ending].event.type === 'bill_deleted';
+  const isInTotal = staysInTotal(steps, isDeleted ? ending : steps.length - 1);
+  const removals = new Set();
+  let endedBy;
+
+  return steps.map((step, index) => {
+    const { type, data } = step.event;
+    if (endsBill(step)) endedBy = type;
+    if (type === 'bill_deleted' && endedBy === 'bill_merged') return 'merge';
+    if (type !== 'dish_removed' || !step.before) return undefined;
+
+    const removal = `${Number(data.qtyLeft ?? 0)} ${data.lineId}`;
+    if (data.lineId && removals.has(removal) && !lowersTotal(step)) return 'removal';
+    removals.add(removal);
+    if (!isInTotal(index)) return undefined;
+    if (isDeleted) return 'deletion';
+    return step.before.status === 'paid' ? 'any_refund' : undefined;
+  });
 }

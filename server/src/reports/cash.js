@@ -3,20 +3,18 @@ import { kindsSent } from '../restaurants/view.js';
 import { allOf, cursorValue, keysetPage, pageQuery } from './paging.js';
 
 // Someone who counts again within a quarter of an hour corrects their own count.
-const ownCounts = (
-  when,
-) => `FROM cash_reports o WHERE (o.restaurant_id, o.register_id) = (r.restaurant_id, r.register_id)
+const OWN_COUNTS = `cash_reports o WHERE (o.restaurant_id, o.register_id) = (r.restaurant_id, r.register_id)
   AND r.counted AND o.counted AND o.staff_name IS NOT DISTINCT FROM r.staff_name
-  AND o.at BETWEEN r.at - interval '15 min' AND r.at + interval '15 min' AND ${when}`;
+  AND o.at BETWEEN r.at - interval '15 min' AND r.at + interval '15 min'`;
 
-const IS_RECOUNTED = `EXISTS (SELECT ${ownCounts('o.at > r.at')})`;
+const IS_RECOUNTED = `EXISTS (SELECT FROM ${OWN_COUNTS} AND o.at > r.at)`;
 
 /**
  * SQL for what report `r` should have said. There is nothing to expect of a count that was corrected, nor until
  * the register has had a movement, and a difference would be a false one.
  */
 export const EXPECTED_CASH = `(
-  SELECT r.expected - (SELECT coalesce(sum(o.amount - o.expected), 0) ${ownCounts('o.at < r.at')}
+  SELECT r.expected - (SELECT coalesce(sum(o.amount - o.expected), 0) FROM ${OWN_COUNTS} AND o.at < r.at
     HAVING count(*) = count(o.expected)) AS expected
   FROM events e WHERE (e.restaurant_id, e.record_id) = (r.restaurant_id, r.register_id)
     AND e.type = 'cash_moved' AND e.at <= r.at AND NOT ${IS_RECOUNTED} ORDER BY e.at LIMIT 1)`;

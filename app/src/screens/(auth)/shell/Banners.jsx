@@ -28,7 +28,8 @@ function useDismissal(id, isDue) {
 function AwaitedAnswer({ notice, place }) {
   const alert = useLiveAnywhere(alertSource(notice.restaurantId, notice.id)).data ?? notice;
   const currency = useInbox()?.find(({ id }) => id === notice.restaurantId)?.currency;
-  const hasJustMoved = useSettled(place, HELD_AFTER_MOVING_MS) !== place;
+  // A tap that was meant for whatever stood here before must not answer this.
+  const hasJustMoved = useSettled(place, HELD_AFTER_MOVING_MS, null) !== place;
   useDismissal(notice.id, alert.decision !== 'pending');
   return (
     <>
