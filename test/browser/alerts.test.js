@@ -139,8 +139,10 @@ test('requests queue in order, leave room for other news, and come back after a 
         titles,
       ),
     );
-  for (const percent of [10, 50, 70])
-    await restaurant.send('discount_requested', { billId: 'b', percent, answerWithinSeconds: 120 });
+  for (const percent of [10, 50, 70]) {
+    await restaurant.send('discount_requested', { billId: 'b', percent, answerWithinSeconds: 600 });
+    if (percent < 70) await app.sees(`${percent}% discount`, app.part('banner'));
+  }
   await app.sees('1 more request waiting');
   await restaurant.post(deletion(restaurant, 7));
   await bannersAre(['10%', '50%', 'Bill 7']);
@@ -148,6 +150,7 @@ test('requests queue in order, leave room for other news, and come back after a 
     assert.equal(await app.part('alert-row').getByText('Needs your answer').count(), 3),
   );
 
+  server.clock.advanceMinutes(1);
   await app.page.reload();
   await bannersAre(['10%', '50%']);
   await app.press('Dismiss');

@@ -26,20 +26,19 @@ export function stopAnnouncing() {
   clearBanners();
 }
 
-// What arrived before the app was opened is old news, unless a till still waits for the answer.
-const isCurrent = ({ receivedAt, decision, answerBy }) =>
-  Date.parse(receivedAt) >= onServerClock(watch.startedAt) ||
-  (decision === 'pending' && Date.parse(answerBy) > onServerClock());
+const cameWhileWatching = ({ receivedAt }) => Date.parse(receivedAt) >= onServerClock(watch.startedAt);
 
-/** Announces a notice, unless it was announced before or is old news. */
-export async function announce(notice) {
+async function showOnce(notice) {
   const ids = [notice.id, ...notice.alertIds];
-  if (!watch || ids.every((id) => watch.announcedIds.has(id)) || !isCurrent(notice)) return;
+  if (ids.every((id) => watch.announcedIds.has(id))) return;
   watch.announcedIds = new Set([...watch.announcedIds, ...ids].slice(-IDS_REMEMBERED));
   addBanner(notice);
   if (system.isInFront() || (await system.permission()) !== 'granted') await chime();
   else await system.show(notice, targetOf(notice));
 }
+
+/** Announces a notice, unless it was announced before or arrived before the app was opened. */
+export const announce = async (notice) => watch && cameWhileWatching(notice) && showOnce(notice);
 
 /** Announces what has arrived at a restaurant since the inbox last showed it. */
 export async function announceNewAlerts(restaurant, isFirstLook) {
@@ -52,7 +51,7 @@ export async function announceNewAlerts(restaurant, isFirstLook) {
   const reply = await call(`GET ${restaurantPath(id, 'new-alerts')}?afterSeq=${afterSeq}`).catch(() => null);
   if (!reply) current.lastSeqs.set(id, afterSeq);
   if (!reply || current !== watch) return;
-  const isNews = (alert) => !current.announcedIds.has(alert.id) && isCurrent(alert);
+  const isNews = (alert) => !current.announcedIds.has(alert.id) && cameWhileWatching(alert);
   await Promise.all(noticesFor(restaurant, reply.items.filter(isNews).reverse()).map(announce));
 }
 
@@ -62,7 +61,7 @@ export async function announceWaitingRequests(restaurants) {
   const { items } = await call(`GET ${LATEST_ALERTS.path}`);
   for (const alert of items.filter(({ decision, mutedBy }) => decision === 'pending' && !mutedBy).reverse()) {
     const restaurant = restaurants.find(({ id }) => id === alert.restaurantId);
-    if (restaurant && current === watch) await announce(noticesFor(restaurant, [alert])[0]);
+    if (restaurant && current === watch) await showOnce(noticesFor(restaurant, [alert])[0]);
   }
 }
 
