@@ -3,10 +3,10 @@ import { POLL_INTERVAL_MS } from '@tillsight/core/limits';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { io } from 'socket.io-client';
-import { refresh } from './refresh';
 import { sendWaitingChanges } from './changeQueue';
 import { useConnection } from './connection';
 import { serverUrl } from './preferences';
+import { refresh } from './refresh';
 import { useSession } from './session';
 import { revokeOldSignIns } from './signOut';
 

@@ -1,7 +1,7 @@
-import { refresh } from '../../../sync/refresh';
 import { call } from '../../../sync/client';
-import { signOut } from '../../../sync/signOut';
+import { refresh } from '../../../sync/refresh';
 import { useSession } from '../../../sync/session';
+import { signOut } from '../../../sync/signOut';
 
 const thenRefresh = (request) => request.then(() => refresh());
 

@@ -1,5 +1,5 @@
-import { refresh } from '../../../sync/refresh';
 import { call } from '../../../sync/client';
+import { refresh } from '../../../sync/refresh';
 import { restaurantPath, store } from '../../../sync/sources';
 
 // Refiling a long history takes a while.

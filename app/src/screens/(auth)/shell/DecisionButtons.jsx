@@ -1,9 +1,9 @@
 import { AppText, Button, Column, Row } from '../../../components/atoms';
 import { Notice } from '../../../components/molecules';
-import { refresh } from '../../../sync/refresh';
 import { markRead } from '../../../sync/changeQueue';
 import { call } from '../../../sync/client';
 import { useIsOffline, useNow } from '../../../sync/connection';
+import { refresh } from '../../../sync/refresh';
 import { restaurantPath } from '../../../sync/sources';
 import { useAction } from '../../../utils/useAction';
 

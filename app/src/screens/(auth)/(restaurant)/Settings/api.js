@@ -1,7 +1,7 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useState } from 'react';
-import { refresh } from '../../../../sync/refresh';
 import { call } from '../../../../sync/client';
+import { refresh } from '../../../../sync/refresh';
 import { restaurantPath, store } from '../../../../sync/sources';
 
 export const settingsSource = ({ id }) => ({ path: restaurantPath(id, 'settings') });
