@@ -31,6 +31,10 @@ export function cashDifference(difference, money) {
   return `${money(difference.replace('-', ''))} ${Number(difference) < 0 ? 'short' : 'over'}`;
 }
 
+/** "plus €8.00 of cash sales since", if there were any. */
+export const cashSalesNote = (amount, money) =>
+  Number(amount) !== 0 && `plus ${money(amount)} of cash sales since`;
+
 /** "6 deletions in 212 bills; the rest of the team, 4 in 655" */
 export const rateLine = ({ measure, count, bills, restCount, restBills }) =>
   `${counted(count, LOSS_KINDS[measure].noun)} in ${counted(bills, 'bill')}; ` +

@@ -7,6 +7,8 @@ import { cashTaken } from './payment.js';
 const BILL_ALERT_TYPES = new Set(['bill_deleted', 'discount_requested', 'dish_removed']);
 const JUST_BEFORE_MS = 5 * MINUTE_MS;
 
+const raisesAlert = ({ event }) => BILL_ALERT_TYPES.has(event.type);
+
 function flagsOf(step, index, payments) {
   if (payments[0]?.index < index) return ['after_payment'];
   const next = payments[0]?.step;
@@ -17,12 +19,13 @@ function flagsOf(step, index, payments) {
 
 /** The facts of each alert on a bill, as `{ event, amount, details, billTotal }`. */
 export function billAlerts(steps) {
+  if (!steps.some(raisesAlert)) return [];
   const bill = finalBill(steps);
   const countedIn = countedElsewhere(steps);
   const numbered = steps.map((step, index) => ({ step, index }));
   const payments = numbered.filter(({ step }) => step.event.type === 'bill_paid');
   return numbered
-    .filter(({ step }) => BILL_ALERT_TYPES.has(step.event.type))
+    .filter(({ step }) => raisesAlert(step))
     .map(({ step, index }) => {
       const { event, after } = step;
       const { billNumber, reason, percent, dishName, qty, amount } = event.data;

@@ -28,10 +28,13 @@ export function Columns({ lead, left, right, leftShare = 1.2, needRoom }) {
   );
 }
 
-/** Equal cells, as many to a row as have `minWidth` each. */
-export function Grid({ minWidth, children }) {
+const WIDTH_PER_CHARACTER = 12;
+
+/** Equal cells, as many to a row as have `minWidth` each, and room for the characters of the `longestAmount`. */
+export function Grid({ minWidth, longestAmount = 0, children }) {
   const { gap, fontScale } = useLayout();
-  const cell = { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale };
+  const width = Math.max(minWidth, longestAmount * WIDTH_PER_CHARACTER);
+  const cell = { flexGrow: 1, flexShrink: 1, flexBasis: width * fontScale };
   return (
     <Row wrap gap={gap} align="stretch">
       {Children.map(children, (child) => child && <Column style={cell}>{child}</Column>)}

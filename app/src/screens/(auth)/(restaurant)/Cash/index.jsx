@@ -11,7 +11,7 @@ import {
   StateMessage,
 } from '../../../../components/molecules';
 import { useLive } from '../../../../sync/useLive';
-import { capitalised, cashDifference } from '../../../../utils/reportWording';
+import { capitalised, cashDifference, cashSalesNote } from '../../../../utils/reportWording';
 import { dayLabel } from '../../../../utils/time';
 import { useOpen, useParams, useRestaurant } from '../context';
 import { cashSource } from './api';
@@ -49,13 +49,10 @@ function Day({
   const open = useOpen();
   const hasGap = Number(takingsWithNoMethod) !== 0;
   const areTakingsKnown = sent.sales && (!hasGap || Number(cashTakings) !== 0);
-  const where = dotted(
-    counted(registers.length, 'register'),
-    Number(cashSalesSince) !== 0 && `plus ${money(cashSalesSince)} of cash sales since`,
-  );
+  const where = dotted(counted(registers.length, 'register'), cashSalesNote(cashSalesSince, money));
   return (
     <>
-      <Grid minWidth={Math.max(150, 12 * money(cash).length)}>
+      <Grid minWidth={150} longestAmount={money(cash).length}>
         <Total
           title="Cash in register now"
           value={money(cash)}

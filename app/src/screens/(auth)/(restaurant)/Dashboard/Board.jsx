@@ -2,15 +2,19 @@ import { Columns, Grid } from '../../../../components/molecules';
 import { useLayout } from '../../../../utils/layout';
 
 const TILE_WIDTH = 140;
-const WIDTH_PER_CHARACTER = 12;
 
 /** Where the tiles go. Upright, the graph spans both columns. Tiles with long amounts get a row each. */
-export function Board({ revenue, money, floor, house, alerts, longestAmount = 0 }) {
-  const amountWidth = Math.max(TILE_WIDTH, longestAmount * WIDTH_PER_CHARACTER);
-  const moneyTiles = <Grid minWidth={amountWidth}>{money}</Grid>;
+export function Board({ revenue, money, floor, house, alerts, longestAmount }) {
+  const moneyTiles = (
+    <Grid minWidth={TILE_WIDTH} longestAmount={longestAmount}>
+      {money}
+    </Grid>
+  );
   const liveTiles = (
     <>
-      <Grid minWidth={amountWidth}>{floor}</Grid>
+      <Grid minWidth={TILE_WIDTH} longestAmount={longestAmount}>
+        {floor}
+      </Grid>
       <Grid minWidth={TILE_WIDTH}>{house}</Grid>
     </>
   );

@@ -3,7 +3,7 @@ import { percentOf } from '@tillsight/core/money';
 import { counted, dotted } from '@tillsight/core/text';
 import { Card } from '../../../../components/atoms';
 import { useLayout } from '../../../../utils/layout';
-import { cashDifference } from '../../../../utils/reportWording';
+import { cashDifference, cashSalesNote } from '../../../../utils/reportWording';
 import { useOpen, useRestaurant } from '../context';
 import { Headline, HourChart } from '../reports/parts';
 import { Tile, unknownBecause } from './Tile';
@@ -82,10 +82,7 @@ export function CashTile({ day, date, isPast }) {
       tone="good"
       unknown={unknownBecause(day, cash !== null, sent.cashMovements ? 'No cash report yet' : undefined)}
       value={money(cash)}
-      caption={dotted(
-        lastReport(),
-        Number(cashSalesSince) !== 0 && `plus ${money(cashSalesSince)} of cash sales since`,
-      )}
+      caption={dotted(lastReport(), cashSalesNote(cashSalesSince, money))}
       onPress={() => open.screen('Cash', { date })}
     />
   );
